@@ -1,0 +1,23 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['<rootDir>/tests/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/tests/browser/'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
+    ),
+  };
+}
+
+// Test workers inherit it: literal times in tests are Italian times.
+process.env.TZ = 'Europe/Rome';
+
+module.exports = {
+  projects: [createPlatformProject('ios'), createPlatformProject('android')],
+  testTimeout: 120_000,
+};
