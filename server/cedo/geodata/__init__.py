@@ -1,0 +1,1 @@
+"""Streets, car parks and restricted zones, and the reader of municipal open data."""
