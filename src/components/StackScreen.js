@@ -1,0 +1,78 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../theme';
+import BackButton from './BackButton';
+import KeyboardSafeView from './KeyboardSafeView';
+import ScreenFooter from './ScreenFooter';
+import Text from './Text';
+
+/**
+ * The layout of a pushed screen: a header with a back button, a scrolling body, and a `footer`
+ * that stays above the keyboard. With `scroll={false}` the children fill the body without padding.
+ */
+export default function StackScreen({
+  title,
+  action,
+  footer,
+  scroll = true,
+  onBack,
+  hideBack = false,
+  refreshControl,
+  children,
+}) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardSafeView>
+      <View style={[styles.header, { marginTop: top }]}>
+        <View style={styles.side}>{!hideBack && <BackButton onPress={onBack} />}</View>
+        {Boolean(title) && (
+          <Text
+            variant="headline"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+        )}
+        <View style={styles.side}>{action}</View>
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      <ScreenFooter>{footer}</ScreenFooter>
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    zIndex: 1,
+    height: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: spacing.tabGutter,
+  },
+  side: { minWidth: sizes.touchTarget },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingTop: 8,
+    paddingBottom: 16,
+    paddingHorizontal: spacing.screenGutter,
+  },
+});
