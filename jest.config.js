@@ -8,6 +8,8 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/tests/browser/'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    // The build that axios offers to React Native needs XMLHttpRequest, which Node lacks.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
     ),

@@ -1,0 +1,29 @@
+import axios, { AxiosError } from 'axios';
+
+/**
+ * Cuts the app's HTTP requests and its socket while the fake phone is offline. Socket.IO and axios
+ * look these globals up when a client is created.
+ *
+ * @param {() => Promise<void>} waitUntilReady Holds requests back while the clocks disagree.
+ */
+export function interceptConnections({ device, apiUrl, waitUntilReady }) {
+  const sendRequest = axios.getAdapter('xhr');
+  axios.defaults.adapter = async (config) => {
+    await waitUntilReady();
+    if (!device.getState().isOnline) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    return sendRequest(config);
+  };
+
+  const apiHost = new URL(apiUrl).host;
+  window.WebSocket = class extends window.WebSocket {
+    constructor(url, protocols) {
+      super(url, protocols);
+      if (new URL(url).host !== apiHost) return;
+      const closeIfOffline = () => device.getState().isOnline || this.close();
+      this.addEventListener('open', closeIfOffline);
+      this.addEventListener('close', device.subscribeToState(closeIfOffline));
+    }
+  };
+}

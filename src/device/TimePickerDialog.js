@@ -1,0 +1,20 @@
+import Button from '../components/Button';
+import Dialog from '../components/Dialog';
+
+export default function TimePickerDialog({
+  title,
+  confirmLabel,
+  cancelLabel,
+  canConfirm = true,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  return (
+    <Dialog title={title} onClose={onCancel}>
+      {children}
+      <Button title={confirmLabel} disabled={!canConfirm} onPress={onConfirm} />
+      <Button title={cancelLabel} variant="muted" onPress={onCancel} />
+    </Dialog>
+  );
+}

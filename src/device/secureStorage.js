@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable while the phone is locked, and never restored to another phone from a backup.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage = {
+  // Decryption fails when Android has invalidated the keystore entry.
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS).catch(() => null),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
