@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, CarFields, OptionGroup, Skeleton } from '../../components';
+import { radii, sizes } from '../../theme';
+
+/** @param {{ choice: ReturnType<typeof import('./useCarChoice').useCarChoice> }} props */
+export default function CarChoiceField({ choice, draftStayId }) {
+  const { t } = useTranslation();
+  const { cars, car, isLoading, control, openStay, chooseCar } = choice;
+
+  if (isLoading) {
+    return <Skeleton width={120} height={sizes.touchTarget} radius={radii.pill} />;
+  }
+  if (!car) {
+    return <CarFields control={control} compact />;
+  }
+  return (
+    <>
+      <OptionGroup
+        label={t('stays.park.carLabel')}
+        layout="scroll"
+        options={cars.map(({ id, nickname }) => ({
+          value: id,
+          label: nickname,
+          icon: id === car.id ? 'car' : 'car-outline',
+        }))}
+        value={car.id}
+        onChange={chooseCar}
+      />
+      {openStay && openStay.id !== draftStayId && (
+        <Banner tone="warning" message={t('stays.park.alreadyParked', { car: car.nickname })} />
+      )}
+    </>
+  );
+}
