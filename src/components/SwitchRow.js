@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { brandColors, radii, useTheme } from '../theme';
+import { brandColors, useTheme } from '../theme';
 import ListRow from './ListRow';
 
 /** A row that is one switch, so the whole row is the touch target and is announced once. */
@@ -17,18 +17,12 @@ export default function SwitchRow({ title, subtitle, value, onValueChange, ...ro
       chevron={false}
       onPress={() => onValueChange(!value)}
       right={
-        <View
-          style={[
-            styles.track,
-            value && styles.trackOn,
-            { backgroundColor: value ? colors.primary : colors.switchTrack },
-          ]}
-        >
-          <View
-            style={[
-              styles.thumb,
-              { backgroundColor: value ? colors.onPrimary : brandColors.white },
-            ]}
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            trackColor={{ true: colors.switchOn, false: colors.switchTrack }}
+            ios_backgroundColor={colors.switchTrack}
+            thumbColor={brandColors.white}
           />
         </View>
       }
@@ -38,7 +32,5 @@ export default function SwitchRow({ title, subtitle, value, onValueChange, ...ro
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 2, borderRadius: radii.pill },
-  trackOn: { alignItems: 'flex-end' },
-  thumb: { width: 26, height: 26, borderRadius: radii.pill },
+  indicator: { pointerEvents: 'none' },
 });

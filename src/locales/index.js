@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './en';
@@ -14,16 +14,15 @@ export const LANGUAGE_NAMES = { en: 'English', it: 'Italiano' };
 const FALLBACK_LANGUAGE = 'en';
 
 /** Returns the first of the phone's preferred languages that the app supports. */
-export function getDeviceLanguage() {
+export function getSystemLanguage() {
   const locale = getLocales().find(({ languageCode }) => languageCode in LANGUAGE_NAMES);
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
 
-const i18n = createInstance();
-
+// eslint-disable-next-line import/no-named-as-default-member -- `use` is the instance's method.
 i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, it: { translation: it } },
-  lng: getDeviceLanguage(),
+  lng: getSystemLanguage(),
   fallbackLng: FALLBACK_LANGUAGE,
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },

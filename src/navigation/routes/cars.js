@@ -1,1 +1,3 @@
-export default [];
+import CarFormScreen from '../../screens/cars/CarFormScreen';
+
+export default [{ name: 'CarForm', component: CarFormScreen }];
