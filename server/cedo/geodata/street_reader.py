@@ -3,7 +3,7 @@
 import gzip
 import zlib
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from pathlib import Path
 from typing import Any
 
@@ -29,7 +29,7 @@ STREET_KINDS = {"highway", "major_road", "medium_road", "minor_road", "path", "o
 EXCLUDED_KIND_DETAILS = {"platform", "corridor", "pier", "raceway"}
 
 
-def read_streets(path: Path) -> dict[str, shapely.MultiLineString]:
+def read_streets(path: Path) -> Mapping[str, BaseGeometry]:
     """Return the WGS 84 centre lines of each street name, or raise GeodataFileError."""
     if path.stat().st_size > MAX_EXTRACT_BYTES:
         raise GeodataFileError(f"the extract exceeds the size limit of {MAX_EXTRACT_BYTES} bytes")

@@ -3,7 +3,7 @@ import json
 import pytest
 from shapely import Point
 
-from cedo.geodata.reader import GeodataFileError, GeometryKind, ReadOptions, read_features
+from cedo.geodata.reader import Field, GeodataFileError, GeometryKind, ReadOptions, read_features
 
 OUTER_RING = [[9.1, 45.4], [9.2, 45.4], [9.2, 45.5], [9.1, 45.5], [9.1, 45.4]]
 INNER_RING = [[9.14, 45.44], [9.16, 45.44], [9.16, 45.46], [9.14, 45.46], [9.14, 45.44]]
@@ -131,3 +131,14 @@ def test_error_names_feature_and_cause(geometry, expected_message):
 def test_refuses_invalid_document(content, expected_message):
     with pytest.raises(GeodataFileError, match=expected_message):
         read_features(content, "input.json", GeometryKind.POLYGON, ReadOptions())
+
+
+def test_reads_nan_property_as_missing():
+    geometry = '{"type": "Point", "coordinates": [9.2, 45.5]}'
+    text = f'{{"type": "Feature", "properties": {{"name": "A", "n": NaN}}, "geometry": {geometry}}}'
+
+    result = read_features(
+        text.encode(), "input.json", GeometryKind.POINT, ReadOptions(), {"count": Field(["n"])}
+    )
+
+    assert result.features[0].attributes == {"count": None}

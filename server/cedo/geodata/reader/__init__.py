@@ -1,6 +1,6 @@
 """The reader of GeoJSON and CSV files, shared by every importer and upload."""
 
-from cedo.geodata.reader.features import read_features
+from cedo.geodata.reader.features import read_area, read_features
 from cedo.geodata.reader.fields import Field
 from cedo.geodata.reader.input_file import InputFile, load_input_file
 from cedo.geodata.reader.limits import MAX_FILE_BYTES, MAX_NAME_LENGTH
@@ -23,5 +23,6 @@ __all__ = [
     "InputFile",
     "ReadOptions",
     "load_input_file",
+    "read_area",
     "read_features",
 ]

@@ -54,7 +54,7 @@ class GeometryColumns:
         """Return the geometry of `row` and the CRS that the file declares for it."""
         for name in self.names:
             if is_missing(row[name]):
-                raise GeodataFileError(f"{name} is empty")
+                raise GeodataFileError(f"{name} has no value")
         if len(self.names) == 1:
             geometry, cell_crs = parse_geometry_cell(row[self.names[0]])
             return geometry, cell_crs or self.get_declared_crs(row)

@@ -9,6 +9,7 @@ from shapely.geometry.base import BaseGeometry
 from cedo.geodata.reader.csv_records import parse_csv
 from cedo.geodata.reader.fields import Field, find_field_name, format_names
 from cedo.geodata.reader.geojson_records import parse_geojson
+from cedo.geodata.reader.input_file import InputFile
 from cedo.geodata.reader.limits import MAX_NAME_LENGTH, check_file_size
 from cedo.geodata.reader.projection import convert_to_wgs84, swap_axes
 from cedo.geodata.reader.types import (
@@ -70,7 +71,7 @@ def read_features(
         with locate_errors(record.location):
             name = get_text(record, name_field)
             if name is None:
-                raise GeodataFileError(f"{name_field} is empty; fill it in or use --name-field")
+                raise GeodataFileError(f"{name_field} has no value; add one or use --name-field")
             attributes = {key: get_text(record, field) for key, field in attribute_names.items()}
             source_geometry = project_record(record, options)
             geometry = convert_to_kind(source_geometry, geometry_kind)
@@ -80,7 +81,20 @@ def read_features(
             repaired_count += not source_geometry.is_valid
 
     duplicate_count = len(table.records) - len(features)
-    return FeatureFile(list(features.values()), name_field, duplicate_count, repaired_count)
+    return FeatureFile(
+        list(features.values()), name_field, attribute_names, duplicate_count, repaired_count
+    )
+
+
+def read_area(input_file: InputFile) -> BaseGeometry:
+    """Return the union of a file's polygons, which need no names."""
+    table = parse_file(input_file.content, input_file.name, input_file.options.encoding)
+    polygons = []
+    for record in table.records:
+        with locate_errors(record.location):
+            geometry = project_record(record, input_file.options)
+            polygons.append(convert_to_kind(geometry, GeometryKind.POLYGON))
+    return shapely.union_all(polygons)
 
 
 def parse_file(content: bytes, file_name: str, encoding: str) -> RecordTable:

@@ -1,9 +1,9 @@
 """Parsing of GeoJSON into records."""
 
+import json
 import reprlib
 from typing import Any
 
-import orjson
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
@@ -35,8 +35,9 @@ def parse_geojson(text: str) -> RecordTable:
 def parse_json(text: str) -> Any:
     check_nesting_depth(text)
     try:
-        return orjson.loads(text)
-    except orjson.JSONDecodeError as error:
+        # Unlike orjson, json accepts the NaN that pandas writes for a missing property.
+        return json.loads(text)
+    except ValueError as error:
         raise GeodataFileError(f"invalid JSON: {error}") from error
 
 
@@ -46,7 +47,14 @@ def parse_geojson_geometry(geometry: Any) -> BaseGeometry:
     try:
         return shape(geometry)
     # shape() does not validate its input, so the exception type depends on the defect.
-    except (ShapelyError, AttributeError, LookupError, TypeError, ValueError) as error:
+    except (
+        ShapelyError,
+        ArithmeticError,
+        AttributeError,
+        LookupError,
+        TypeError,
+        ValueError,
+    ) as error:
         raise GeodataFileError(f"invalid GeoJSON geometry {reprlib.repr(geometry)}") from error
 
 

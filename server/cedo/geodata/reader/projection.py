@@ -13,6 +13,7 @@ from shapely.geometry.base import BaseGeometry
 from cedo.geodata.reader.types import GeodataFileError
 
 WGS84_EPSG_CODE = 4326
+MIN_PROJECTED_COORDINATE = 10_000
 # "32632", "EPSG:32632", "urn:ogc:def:crs:EPSG::32632" or "http://…/def/crs/EPSG/0/32632".
 EPSG_IDENTIFIER = re.compile(r"(.*EPSG[:/ ]+([\d.]+[:/])?)?(?P<code>\d{4,5})", re.IGNORECASE)
 WGS84_IDENTIFIER = re.compile(r"(.*[:/])?(CRS|WGS) ?84", re.IGNORECASE)
@@ -40,7 +41,7 @@ def convert_to_wgs84(geometry: BaseGeometry, crs: str | None) -> BaseGeometry:
             f"{coordinates} have swapped axes: x must be the longitude or easting; "
             "use --swap-axes if the whole file is swapped"
         )
-    if is_geographic(transformer) and max(abs(x), abs(y)) > 180:
+    if is_geographic(transformer) and max(abs(x), abs(y)) > MIN_PROJECTED_COORDINATE:
         raise GeodataFileError(
             f"{coordinates} are not degrees and the file declares no projection; "
             "give it with --crs, for example EPSG:32632 or EPSG:3003"
@@ -54,7 +55,10 @@ def swap_axes(geometry: BaseGeometry) -> BaseGeometry:
 
 def transform_geometry(geometry: BaseGeometry, transformer: Transformer) -> BaseGeometry:
     return shapely.transform(
-        geometry, lambda points: numpy.column_stack(transformer.transform(*points.T.tolist()))
+        geometry,
+        lambda points: numpy.column_stack(
+            transformer.transform(points[:, 0].tolist(), points[:, 1].tolist())
+        ),
     )
 
 

@@ -64,5 +64,11 @@ class Feature:
 class FeatureFile:
     features: list[Feature]
     name_field: str
+    attribute_fields: dict[str, str | None]
     duplicate_count: int
     repaired_count: int
+
+    @property
+    def field_names(self) -> dict[str, str | None]:
+        """The field that the name and each attribute were read from."""
+        return {"name": self.name_field, **self.attribute_fields}

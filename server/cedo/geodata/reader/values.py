@@ -3,6 +3,7 @@
 import re
 import reprlib
 import unicodedata
+from collections.abc import Iterable
 
 from cedo.geodata.reader.types import GeodataFileError
 
@@ -36,15 +37,22 @@ def parse_number(text: str, field_name: str) -> float:
     return float(digits.replace(",", "."))
 
 
-def parse_count(text: str, field_name: str, maximum: int) -> int:
+def has_digit_grouping(texts: Iterable[str]) -> bool:
+    """Return whether a column of counts has a value like "1.200", which cannot be a decimal."""
+    return any(GROUPED_INTEGER.fullmatch(text) and not text.endswith("000") for text in texts)
+
+
+def parse_count(text: str, field_name: str, maximum: int, is_grouped: bool = False) -> int:
     """Parse an integer from 0 to `maximum`, such as "116", "116.0" or "1.200".
 
-    The separator in "1.200" could be a decimal or a thousands separator. The text is accepted
-    when exactly one interpretation is an integer in range, which excludes "2.000".
+    A separator before three digits could be a decimal or a thousands separator. Exactly one
+    interpretation must be an integer in range, so "2.000" requires `is_grouped`.
     """
-    interpretations = {parse_number(text, field_name)}
+    interpretations = set()
     if GROUPED_INTEGER.fullmatch(text):
         interpretations.add(float(re.sub(r"[.,]", "", text)))
+    if not (interpretations and is_grouped):
+        interpretations.add(parse_number(text, field_name))
     counts = sorted(
         int(number) for number in interpretations if number.is_integer() and 0 <= number <= maximum
     )
