@@ -1,0 +1,3 @@
+from cedo.core.tasks import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("business_portal", __name__)

@@ -1,0 +1,104 @@
+"""The database session, and the transaction that spans each request."""
+
+import logging
+from collections.abc import Callable
+from datetime import datetime
+from enum import Enum, StrEnum
+
+import sqlalchemy as sa
+from flask import Flask, Response
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
+
+from cedo.core.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+STATEMENT_TIMEOUT_MS = 10_000
+
+logger = logging.getLogger(__name__)
+
+
+def _list_enum_values(enum_class: type[Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Model(DeclarativeBase):
+    metadata = sa.MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            datetime: sa.DateTime(timezone=True),
+            float: sa.Double(),
+            str: sa.Text(),
+            StrEnum: sa.Enum(
+                StrEnum, native_enum=False, length=30, values_callable=_list_enum_values
+            ),
+        },
+    )
+
+
+db = SQLAlchemy(model_class=Model, session_options={"expire_on_commit": False})
+
+
+def parse_database_url(database_url: str) -> sa.URL:
+    """Select the psycopg driver for a `postgresql://` or `postgres://` URL."""
+    return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(settings.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": CONNECT_TIMEOUT_SECONDS,
+        # Exceptions are logged, and statement parameters hold positions and e-mail addresses.
+        "hide_parameters": True,
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c timezone=UTC -c statement_timeout={STATEMENT_TIMEOUT_MS}",
+        },
+    }
+    db.init_app(app)
+    app.after_request(_end_request_transaction)
+
+
+def _end_request_transaction(response: Response) -> Response:
+    # ROLLBACK discards psycopg's prepared statements, so read-only requests also commit.
+    if response.status_code < 400:
+        db.session.commit()
+    else:
+        db.session.rollback()
+    return response
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` if the current transaction commits, once its connection is released.
+
+    An exception from `callback` is logged and does not fail the request.
+    """
+    db.session.info.setdefault("pending_callbacks", []).append(callback)
+
+
+@sa.event.listens_for(db.session, "after_commit")
+def _accept_callbacks(session: Session) -> None:
+    session.info["accepted_callbacks"] = session.info.pop("pending_callbacks", [])
+
+
+@sa.event.listens_for(db.session, "after_transaction_end")
+def _run_accepted_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
+        return
+    session.info.pop("pending_callbacks", None)
+    for callback in session.info.pop("accepted_callbacks", []):
+        try:
+            callback()
+        except Exception:
+            logger.exception("An after-commit callback failed")

@@ -1,0 +1,1 @@
+"""Businesses, coupons and redemptions."""

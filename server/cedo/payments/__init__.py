@@ -1,0 +1,1 @@
+"""Pay by phone: zones, tariffs, cards and payment sessions."""

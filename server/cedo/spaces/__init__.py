@@ -1,0 +1,1 @@
+"""Shared spaces: their life cycle, search and live updates."""

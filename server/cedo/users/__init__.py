@@ -1,0 +1,1 @@
+"""Accounts, session tokens and socket authentication."""

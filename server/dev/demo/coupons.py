@@ -1,0 +1,2 @@
+def seed_coupons() -> None:
+    """Add demo businesses and coupons to a new database."""

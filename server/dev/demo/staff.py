@@ -1,0 +1,5 @@
+STAFF_EMAIL = "staff@example.com"
+
+
+def seed_staff() -> None:
+    """Add the staff test login to a new database."""

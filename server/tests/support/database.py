@@ -1,0 +1,28 @@
+from contextlib import contextmanager
+
+import sqlalchemy as sa
+
+from cedo.core.database import Model, db
+
+
+def delete_all_rows():
+    db.session.rollback()
+    for table in reversed(Model.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()
+    db.session.expunge_all()
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that collects the SQL statements executed in the block."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    sa.event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        sa.event.remove(db.engine, "before_cursor_execute", record_statement)
