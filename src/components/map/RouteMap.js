@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDevice } from '../../context/DeviceContext';
+import { radii, sizes, useTheme } from '../../theme';
+import CedoMap from './CedoMap';
+
+/**
+ * A map for MapPanelScreen with a straight line from `from`, which may be null, to `to`. The camera
+ * keeps both ends in view until the driver pans.
+ */
+export default function RouteMap({ from, to, dotted = false, padding, children }) {
+  const { Route } = useDevice().map;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef(null);
+  const hasPannedRef = useRef(false);
+
+  const fitRoute = useEffectEvent(() => {
+    if (from && !hasPannedRef.current) {
+      mapRef.current.fitPositions([from, to]);
+    }
+  });
+  useEffect(() => fitRoute(), [from?.lat, from?.lng, to.lat, to.lng]);
+
+  return (
+    <CedoMap
+      ref={mapRef}
+      initialCenter={to}
+      padding={padding ?? { top: insets.top + sizes.header / 2, bottom: radii.panel }}
+      onPanStart={() => (hasPannedRef.current = true)}
+    >
+      {from && <Route from={from} to={to} color={colors.primary} dotted={dotted} />}
+      {children}
+    </CedoMap>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CreditPill, TabScreen, useTabScreenInsets } from '../../components';
+import CedoMap from '../../components/map/CedoMap';
+import { useAccount } from '../../hooks/useAccount';
+import { useSearchPosition } from '../../hooks/useSearchPosition';
+import { useSpaceUpdates } from '../../hooks/useSpaces';
+import { useOpenStays } from '../../hooks/useStays';
+import { spacing } from '../../theme';
+import { getStayPosition } from '../../utils/stays';
+import CarParkMarkers from './CarParkMarkers';
+import LocationBanner from './LocationBanner';
+import MapCard from './MapCard';
+import MapControls from './MapControls';
+import SpaceMarkers from './SpaceMarkers';
+import StaleSpacesBanner from './StaleSpacesBanner';
+import StayMarkers from './StayMarkers';
+import UnknownPositionView from './UnknownPositionView';
+import { useMapCamera } from './useMapCamera';
+
+export default function MapScreen({ navigation }) {
+  const { creditBalance } = useAccount();
+  const { position, area, fix, isLocating } = useSearchPosition();
+  const { stays } = useOpenStays();
+  const insets = useTabScreenInsets();
+  const [filter, setFilter] = useState('all');
+  const [cardHeight, setCardHeight] = useState(0);
+  const { mapProps, isFollowing, followFix } = useMapCamera(position, fix);
+  useSpaceUpdates(position, area);
+
+  const initialCenter = position ?? stays.map(getStayPosition).find(Boolean);
+  const padding = { top: insets.top, bottom: insets.bottom + cardHeight };
+
+  return (
+    <TabScreen
+      scroll={false}
+      action={<CreditPill amount={creditBalance} onPress={() => navigation.navigate('Wallet')} />}
+    >
+      {initialCenter ? (
+        <>
+          <CedoMap initialCenter={initialCenter} padding={padding} {...mapProps}>
+            {filter !== 'deals' && <CarParkMarkers area={area} />}
+            {filter !== 'deals' && <SpaceMarkers position={position} stays={stays} />}
+            <StayMarkers stays={stays} />
+          </CedoMap>
+          <View style={[styles.overlay, { top: insets.top }]}>
+            <MapControls
+              filter={filter}
+              onFilterChange={setFilter}
+              hasPosition={fix !== null || isLocating}
+              isFollowing={isFollowing}
+              onRecenter={followFix}
+            />
+            <StaleSpacesBanner position={position} floating />
+            {!fix && !isLocating && <LocationBanner />}
+          </View>
+        </>
+      ) : (
+        <UnknownPositionView isLocating={isLocating} padding={padding} />
+      )}
+      <View
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+        style={[styles.overlay, { bottom: insets.bottom }]}
+      >
+        <MapCard position={position} area={area} stays={stays} />
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.tabGutter,
+    right: spacing.tabGutter,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, MapPanelScreen, SkeletonList, StackScreen } from '../../components';
+import RouteMap from '../../components/map/RouteMap';
+import RestrictedZoneWarning from '../../components/RestrictedZoneWarning';
+import { useIsOnline } from '../../hooks/useConnectivity';
+import { useSearchPosition } from '../../hooks/useSearchPosition';
+import { useSpace, useSpaceActions } from '../../hooks/useSpace';
+import SpaceActions from './SpaceActions';
+import SpaceAlternatives from './SpaceAlternatives';
+import SpaceFigures from './SpaceFigures';
+import SpaceHeading from './SpaceHeading';
+import SpaceMarker from './SpaceMarker';
+import SpaceNotice from './SpaceNotice';
+import TakenSpaceView from './TakenSpaceView';
+
+export default function SpaceDetailScreen({ route }) {
+  const { spaceId } = route.params;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const search = useSearchPosition();
+  const { space, isGone, now, error, refetch } = useSpace(spaceId);
+  const actions = useSpaceActions(spaceId);
+  const isReported = actions.reportOccupied.isSuccess;
+  // The driver's own write removes the space by socket before its response arrives.
+  const isWriting = actions.take.isPending || actions.reportOccupied.isPending;
+
+  if (actions.take.isSuccess) {
+    return <TakenSpaceView space={actions.take.data} />;
+  }
+  if (isReported || (isGone && !isWriting)) {
+    return <SpaceAlternatives spaceId={spaceId} search={search} isReported={isReported} />;
+  }
+  if (!space) {
+    return (
+      <StackScreen title={t('spaces.detail.title')}>
+        {error ? (
+          <ErrorState isOffline={!isOnline} message={error.message} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={3} />
+        )}
+      </StackScreen>
+    );
+  }
+
+  return (
+    <MapPanelScreen
+      map={
+        <RouteMap from={search.fix} to={space}>
+          <SpaceMarker space={space} isSelected />
+        </RouteMap>
+      }
+      footer={<SpaceActions space={space} fix={search.fix} actions={actions} />}
+    >
+      <SpaceHeading space={space} now={now} />
+      <SpaceFigures space={space} search={search} />
+      <SpaceNotice space={space} isStale={!isOnline || Boolean(error)} />
+      <RestrictedZoneWarning position={space} />
+    </MapPanelScreen>
+  );
+}

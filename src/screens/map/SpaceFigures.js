@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatStrip } from '../../components';
+import { getDistanceFigure } from './getDistanceFigure';
+
+export default function SpaceFigures({ space, search }) {
+  const { t } = useTranslation();
+  const figures = [
+    getDistanceFigure(search, space, t),
+    {
+      value: space.otherSeekerCount,
+      label: t('spaces.detail.othersOnTheWay', { count: space.otherSeekerCount }),
+    },
+  ];
+  return <StatStrip items={figures.filter(Boolean)} />;
+}
