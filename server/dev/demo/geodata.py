@@ -4,13 +4,15 @@ from pathlib import Path
 
 import click
 import shapely
+import sqlalchemy as sa
 from shapely.geometry.base import BaseGeometry
 
 from cedo.core.database import db
-from cedo.core.geometry import METERS_PER_DEGREE, convert_to_longitude_degrees
+from cedo.core.geometry import METERS_PER_DEGREE, Position, convert_to_longitude_degrees
+from cedo.core.nearby import build_nearby_parameters, restrict_to_nearby
 from cedo.geodata import sources
 from cedo.geodata.car_parks import import_car_parks
-from cedo.geodata.models import SourceKind
+from cedo.geodata.models import SourceKind, StreetSegment
 from cedo.geodata.reader import InputFile, ReadOptions, load_input_file
 from cedo.geodata.restricted_zones import import_restricted_zones
 from cedo.geodata.street_reader import read_streets
@@ -23,6 +25,8 @@ DEMO_SOURCE_NAME = "demo.csv"
 EXTRACT_FILE_NAME = "milano_protomaps.pmtiles"
 CAR_PARK_FILE_NAMES = ["milano_public_car_parks.geojson", "milano_park_and_ride.csv"]
 RESTRICTED_ZONE_FILE_NAME = "milano_restricted_areas.geojson"
+
+MAX_STREET_POSITION_COUNT = 20_000
 
 GRID_SPACING_METERS = 100
 DEMO_STREET_NAMES = [
@@ -74,6 +78,15 @@ def import_geodata(map_data_directory: Path) -> None:
     # One transaction, so that an interrupted import is repeated at the next start.
     db.session.commit()
     click.echo(f"Imported the streets, car parks and restricted zones of {CITY}.")
+
+
+def list_street_positions(center: Position, radius_meters: float) -> list[Position]:
+    """Return positions on streets, nearest first. It is empty until streets are imported."""
+    query = restrict_to_nearby(
+        sa.select(StreetSegment.lat, StreetSegment.lng), StreetSegment, MAX_STREET_POSITION_COUNT
+    )
+    rows = db.session.execute(query, build_nearby_parameters(center, radius_meters))
+    return [Position(lat, lng) for lat, lng in rows]
 
 
 def build_street_grid() -> dict[str, BaseGeometry]:

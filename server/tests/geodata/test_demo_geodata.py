@@ -54,3 +54,11 @@ def test_real_files_are_imported_once(map_data_directory, write_file):
     geodata.import_geodata(map_data_directory)
 
     assert [row["name"] for row in list_nearby_car_parks(PREVIEW_START)] == ["Stazione"]
+
+
+def test_street_positions_lie_on_streets():
+    geodata.seed_geodata(None)
+
+    positions = geodata.list_street_positions(PREVIEW_START, 40)
+
+    assert {round(position.lat, 6) for position in positions} == {45.477}
