@@ -59,7 +59,8 @@ def session_app(settings):
     app.test_client_class = IsolatedClient
     yield app
     with app.app_context():
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ from cedo.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MS = 10_000
+AUTOCOMMIT_BIND = "autocommit"
 
 logger = logging.getLogger(__name__)
 
@@ -54,8 +55,8 @@ def parse_database_url(database_url: str) -> sa.URL:
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(settings.database_url)
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+    engine_options = {
+        "url": parse_database_url(settings.database_url),
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -65,6 +66,10 @@ def init_database(app: Flask, settings: Settings) -> None:
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "options": f"-c timezone=UTC -c statement_timeout={STATEMENT_TIMEOUT_MS}",
         },
+    }
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: engine_options,
+        AUTOCOMMIT_BIND: {**engine_options, "isolation_level": "AUTOCOMMIT"},
     }
     db.init_app(app)
     app.after_request(_end_request_transaction)
@@ -77,6 +82,14 @@ def _end_request_transaction(response: Response) -> Response:
     else:
         db.session.rollback()
     return response
+
+
+def connect_in_autocommit() -> sa.Connection:
+    """Return a connection outside the request's transaction, for the most frequent statements.
+
+    It saves the round trips of BEGIN and COMMIT, and the cost of an ORM session.
+    """
+    return db.engines[AUTOCOMMIT_BIND].connect()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

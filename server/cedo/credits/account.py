@@ -4,7 +4,7 @@ from uuid import UUID
 
 from cedo.core.locales import Locale
 from cedo.core.schemas import Schema
-from cedo.credits.service import DAILY_SHARE_CREDIT_LIMIT, count_share_credits_today
+from cedo.credits.service import DAILY_SHARE_CREDIT_LIMIT, get_share_credits_today
 from cedo.users.models import User
 
 
@@ -26,7 +26,7 @@ def build_user_response(user: User) -> UserResponse:
         email=user.email,
         invite_code=user.invite_code,
         credit_balance=user.credit_balance,
-        share_credits_today=count_share_credits_today(user.id),
+        share_credits_today=get_share_credits_today(user),
         share_credit_daily_limit=DAILY_SHARE_CREDIT_LIMIT,
         redeeming_suspended=user.redeeming_suspended,
         reminder_lead_min=user.reminder_lead_min,

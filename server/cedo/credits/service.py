@@ -2,7 +2,7 @@ from uuid import UUID, uuid4
 
 import sqlalchemy as sa
 
-from cedo.core.clock import get_now, get_start_of_day, get_today
+from cedo.core.clock import get_now, get_today
 from cedo.core.database import db
 from cedo.core.events import publish_user_event
 from cedo.core.pagination import Page, fetch_page
@@ -43,11 +43,14 @@ def add_credit_entry(
     )
     db.session.add(entry)
     user.credit_balance = new_balance
+    if reason is CreditReason.SHARE:
+        user.share_credit_count = get_share_credits_today(user) + 1
+        user.share_credit_day = get_today()
 
     event = CreditsChangedEvent(
         entry=CreditEntryResponse.model_validate(entry),
         credit_balance=new_balance,
-        share_credits_today=count_share_credits_today(user.id),
+        share_credits_today=get_share_credits_today(user),
     )
     publish_user_event("credits_changed", event.model_dump(mode="json", by_alias=True), user.id)
     return entry
@@ -55,20 +58,14 @@ def add_credit_entry(
 
 def award_share_credit(sharer: User, space_id: UUID) -> bool:
     """Award the credit for a space and return True, unless `sharer` is at the daily limit."""
-    if count_share_credits_today(sharer.id) >= DAILY_SHARE_CREDIT_LIMIT:
+    if get_share_credits_today(sharer) >= DAILY_SHARE_CREDIT_LIMIT:
         return False
     add_credit_entry(sharer, SHARE_CREDITS, CreditReason.SHARE, space_id)
     return True
 
 
-def count_share_credits_today(user_id: UUID) -> int:
-    return db.session.execute(
-        sa.select(sa.func.count()).where(
-            CreditEntry.user_id == user_id,
-            CreditEntry.reason == CreditReason.SHARE,
-            CreditEntry.created_at >= get_start_of_day(get_today()),
-        )
-    ).scalar_one()
+def get_share_credits_today(user: User) -> int:
+    return user.share_credit_count if user.share_credit_day == get_today() else 0
 
 
 def list_credit_entries(user_id: UUID, cursor: str | None) -> Page[CreditEntry]:

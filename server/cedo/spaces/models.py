@@ -15,6 +15,8 @@ VISIBLE_AFTER_FREE = timedelta(minutes=20)
 
 # Literal SQL: with bound parameters, a generic plan cannot use the partial index.
 IS_LIVE = sa.text("state IN ('upcoming', 'free')")
+# GiST indexes a range but not a timestamp. With it, search skips hidden spaces inside the index.
+FREE_AT_RANGE = "tstzrange(free_at, free_at, '[]'::text)"
 
 
 class SpaceState(StrEnum):
@@ -29,7 +31,13 @@ class SharedSpace(Located, Model):
 
     __tablename__ = "shared_spaces"
     __table_args__ = (
-        sa.Index(None, "map_point", postgresql_using="gist", postgresql_where=IS_LIVE),
+        sa.Index(
+            "ix_shared_spaces_search",
+            "map_point",
+            sa.text(FREE_AT_RANGE),
+            postgresql_using="gist",
+            postgresql_where=IS_LIVE,
+        ),
         sa.Index(None, "next_transition_at", postgresql_where="next_transition_at IS NOT NULL"),
     )
 
@@ -46,6 +54,8 @@ class SharedSpace(Located, Model):
     next_transition_at: Mapped[datetime | None]
     departure_confirmed: Mapped[bool] = mapped_column(default=False)
     share_credit_awarded: Mapped[bool] = mapped_column(default=False)
+    # The latest expiry of its EnRouteSeeker rows. After it, search does not count them.
+    en_route_until: Mapped[datetime | None]
     reported_by: Mapped[UUID | None] = mapped_column(
         sa.ForeignKey(User.id, ondelete="SET NULL"), index=True
     )

@@ -69,9 +69,9 @@ def start_driving(space_id: UUID, seeker_id: UUID) -> None:
 
     now = get_now()
     stop_driving(seeker_id)
-    db.session.add(
-        EnRouteSeeker(user_id=seeker_id, space_id=space_id, expires_at=now + EN_ROUTE_DURATION)
-    )
+    expires_at = now + EN_ROUTE_DURATION
+    db.session.add(EnRouteSeeker(user_id=seeker_id, space_id=space_id, expires_at=expires_at))
+    space.en_route_until = expires_at
     publish_spaces_updated([space], now)
 
 

@@ -41,8 +41,8 @@ def publish_spaces_updated(spaces: Collection[SharedSpace], now: datetime) -> No
     if not visible_ids:
         return
     for public_space in describe_spaces(visible_ids):
-        room = _get_room(Position(public_space.lat, public_space.lng))
-        publish_event("space_updated", public_space.model_dump(mode="json", by_alias=True), room)
+        room = _get_room(Position(public_space["lat"], public_space["lng"]))
+        publish_event("space_updated", public_space, room)
 
 
 def publish_space_removed(space: SharedSpace) -> None:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 import sqlalchemy as sa
@@ -21,6 +21,10 @@ class User(Model):
         sa.ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     credit_balance: Mapped[int] = mapped_column(default=0)
+    # The day of the newest `share` entry, and that day's number of them. Like the balance, they
+    # summarize the ledger, so that crediting a batch of spaces needs no query per user.
+    share_credit_day: Mapped[date | None]
+    share_credit_count: Mapped[int] = mapped_column(server_default="0", default=0)
     reminder_lead_min: Mapped[int] = mapped_column(default=10)
     locale: Mapped[Locale]
     redeeming_suspended: Mapped[bool] = mapped_column(default=False)

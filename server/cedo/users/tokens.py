@@ -9,7 +9,7 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from cedo.core.clock import get_now
-from cedo.core.database import db
+from cedo.core.database import connect_in_autocommit, db
 from cedo.core.events import disconnect_socket
 from cedo.users.models import SessionToken, SocketConnection
 
@@ -43,19 +43,15 @@ def issue_token(user_id: UUID) -> str:
 
 def authenticate_token(token: str) -> Caller | None:
     now = get_now()
-    row = db.session.execute(TOKEN_QUERY, {"token_hash": hash_token(token)}).first()
-    if row is None or row.expires_at <= now:
-        return None
+    with connect_in_autocommit() as connection:
+        row = connection.execute(TOKEN_QUERY, {"token_hash": hash_token(token)}).first()
+        if row is None or row.expires_at <= now:
+            return None
 
-    renewed_expiry = now + TOKEN_IDLE_TIMEOUT
-    if renewed_expiry - row.expires_at >= TOKEN_RENEWAL_INTERVAL:
-        db.session.execute(
-            sa.update(SessionToken)
-            .where(SessionToken.id == row.id)
-            .values(expires_at=renewed_expiry)
-        )
-        # Releases the token's row before the view locks the user's, which must be locked first.
-        db.session.commit()
+        renewed_expiry = now + TOKEN_IDLE_TIMEOUT
+        if renewed_expiry - row.expires_at >= TOKEN_RENEWAL_INTERVAL:
+            renewal = sa.update(SessionToken).where(SessionToken.id == row.id)
+            connection.execute(renewal.values(expires_at=renewed_expiry))
     return Caller(row.user_id, row.id)
 
 

@@ -37,6 +37,8 @@ def upgrade() -> None:
         sa.Column("invite_code", sa.String(length=8), nullable=False),
         sa.Column("invited_by", sa.Uuid(), nullable=True),
         sa.Column("credit_balance", sa.Integer(), nullable=False),
+        sa.Column("share_credit_day", sa.Date(), nullable=True),
+        sa.Column("share_credit_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("reminder_lead_min", sa.Integer(), nullable=False),
         sa.Column("locale", sa.String(length=30), nullable=False),
         sa.Column("redeeming_suspended", sa.Boolean(), nullable=False),
@@ -185,6 +187,7 @@ def upgrade() -> None:
         sa.Column("next_transition_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("departure_confirmed", sa.Boolean(), nullable=False),
         sa.Column("share_credit_awarded", sa.Boolean(), nullable=False),
+        sa.Column("en_route_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reported_by", sa.Uuid(), nullable=True),
         sa.Column("reported_occupied", sa.Boolean(), nullable=False),
         sa.Column("taken_by", sa.Uuid(), nullable=True),
@@ -214,9 +217,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("stay_id", name="uq_shared_spaces_stay_id"),
     )
     op.create_index(
-        "ix_shared_spaces_map_point",
+        "ix_shared_spaces_search",
         "shared_spaces",
-        ["map_point"],
+        ["map_point", sa.text("tstzrange(free_at, free_at, '[]'::text)")],
         postgresql_using="gist",
         postgresql_where=sa.text("state IN ('upcoming', 'free')"),
     )

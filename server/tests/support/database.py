@@ -21,8 +21,8 @@ def record_statements():
     def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
-    sa.event.listen(db.engine, "before_cursor_execute", record_statement)
+    sa.event.listen(sa.Engine, "before_cursor_execute", record_statement)
     try:
         yield statements
     finally:
-        sa.event.remove(db.engine, "before_cursor_execute", record_statement)
+        sa.event.remove(sa.Engine, "before_cursor_execute", record_statement)
