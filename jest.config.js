@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 function createPlatformProject(platform) {
@@ -8,8 +10,12 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/tests/browser/'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-    // The build that axios offers to React Native needs XMLHttpRequest, which Node lacks.
-    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      // The build that axios offers to React Native needs XMLHttpRequest, which Node lacks.
+      '^axios$': require.resolve('axios'),
+      // Metro adds the scale suffix itself.
+      '/assets/markers/(.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+    },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
     ),
@@ -22,4 +28,6 @@ process.env.TZ = 'Europe/Rome';
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android')],
   testTimeout: 120_000,
+  // A worker that runs an acceptance test also runs a server.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

@@ -5,12 +5,6 @@ import ControlPanel from './controls/ControlPanel';
 
 const SCREEN_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
 
-function getPhoneUrl() {
-  const url = new URL(window.location.href);
-  url.searchParams.set('controls', 'off');
-  return url.href;
-}
-
 /** The app runs in an iframe, so that its window size and its dialogs are those of the phone. */
 export default function Workbench() {
   const [preview, setPreview] = useState(null);
@@ -21,7 +15,7 @@ export default function Workbench() {
     <main className="workbench">
       <iframe
         title="Cedo"
-        src={getPhoneUrl()}
+        src="/?phone"
         style={{ width, height: SCREEN_HEIGHTS[width], colorScheme }}
         onLoad={({ target }) => setPreview(target.contentWindow.cedoPreview)}
       />

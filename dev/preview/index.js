@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
-import 'leaflet/dist/leaflet.css';
 import './controls/controls.css';
+import './map/leaflet.css';
 import './map/map.css';
 import './preview.css';
 
@@ -30,10 +30,17 @@ function createPhoneRoot({ hasControls, apiUrl }) {
   };
 }
 
-const query = new URLSearchParams(window.location.search);
-const hasControls = query.get('controls') !== 'off';
+/** Navigation rewrites the URL, so a query parameter is remembered for reloads. */
+function getOption(name) {
+  const value = new URLSearchParams(window.location.search).get(name);
+  if (value) sessionStorage.setItem(name, value);
+  return sessionStorage.getItem(name);
+}
+
+const isInWorkbench = window.parent !== window;
+const hasControls = !isInWorkbench && getOption('controls') !== 'off';
 // The /dev routes answer only on loopback, so the preview uses it in place of the LAN address.
-const apiPort = query.get('apiPort') ?? new URL(process.env.EXPO_PUBLIC_API_URL).port;
+const apiPort = getOption('apiPort') ?? new URL(process.env.EXPO_PUBLIC_API_URL).port;
 const apiUrl = `http://${window.location.hostname}:${Number(apiPort)}`;
 
 registerRootComponent(

@@ -14,12 +14,12 @@
         <feComponentTransfer>
           <feFuncR
             type="table"
-            tableValues=".7 .7 .7 .7 .7 .7 .7 .7 .7 .7 .62 .54 .46 .38 .3 .22 .16 .13 .14 .1 .26"
+            tableValues=".7 .7 .7 .7 .7 .7 .7 .7 .7 .7 .62 .54 .46 .38 .3 .22 .16 .13 .135 .1 .28"
           />
         </feComponentTransfer>
         <feColorMatrix
           type="matrix"
-          values="1 0 0 0 0  .92 0 0 0 0  1.1 0 0 0 .08  0 0 0 1 0"
+          values="1 0 0 0 0  .92 0 0 0 0  1.35 0 0 0 .04  0 0 0 1 0"
           result="shades"
         />
         <feColorMatrix
@@ -27,7 +27,7 @@
           type="matrix"
           values=".8 -.7 -.1 0 .5  -.2 .3 -.1 0 .5  -.2 -.7 .9 0 .5  0 0 0 1 0"
         />
-        <feComposite in2="shades" operator="arithmetic" k2="1.4" k3="1" k4="-.7" />
+        <feComposite in2="shades" operator="arithmetic" k2="1.1" k3="1" k4="-.55" />
       </filter>
     </svg>
   </body>

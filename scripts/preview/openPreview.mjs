@@ -42,6 +42,8 @@ export async function openPreview(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
+  // Hot reloading would restart the app when a source file is saved during a run.
+  await context.routeWebSocket('**/hot', () => {});
   await context.addInitScript(
     (state) => {
       if (!localStorage.getItem('preview.device')) {

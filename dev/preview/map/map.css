@@ -7,13 +7,8 @@
   font-family: inherit;
 }
 
-.map .leaflet-bottom {
-  bottom: var(--bottom-padding);
-}
-
-.map .leaflet-container .leaflet-control-attribution {
+.leaflet-control-attribution {
   margin: 4px 12px;
-  background: none;
   color: #6f6a85;
   font-size: 9px;
 }
@@ -21,11 +16,6 @@
 /* The app shows the attribution itself while it draws offline tiles. */
 .map[data-offline='true'] .leaflet-control-attribution {
   display: none;
-}
-
-/* Leaflet's additive blending would whiten archive tiles where they cover the street grid. */
-.map .leaflet-container img.leaflet-tile {
-  mix-blend-mode: normal;
 }
 
 .map-marker {
@@ -64,7 +54,7 @@ button.map-marker {
     background: #1c1930;
   }
 
-  .map .leaflet-container .leaflet-control-attribution {
+  .leaflet-control-attribution {
     color: #aaa4c4;
   }
 }
