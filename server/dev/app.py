@@ -10,6 +10,7 @@ from cedo.core.settings import load_settings
 from cedo.push.sender import SocketPushSender
 from dev import routes
 from dev.shared_state import SharedState
+from tests.support.fake_payment_gateway import FakePaymentGateway
 
 # The browser preview runs on this machine. No other web page may read the dev routes.
 PREVIEW_ORIGIN = re.compile(r"^http://(localhost|127\.0\.0\.1)(:\d+)?$")
@@ -21,7 +22,7 @@ def create_dev_app() -> APIFlask:
     app = create_app(
         settings,
         push_sender=SocketPushSender(),
-        payment_gateway=None,
+        payment_gateway=FakePaymentGateway(settings.redis_url, settings.redis_key_prefix),
         clock=shared_state.read_clock,
         socket_options={"cors_allowed_origins": "*"},
     )

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cedo.core.clock import get_now
 from cedo.core.database import Model
+from cedo.payments.models import PaymentSession
 from cedo.spaces.models import SharedSpace
 from cedo.users.models import User
 
@@ -46,6 +47,7 @@ class Stay(Model):
         sa.Index(None, "car_id", "start_at"),
         sa.Index(None, "user_id", "start_at", "id"),
         sa.Index(None, "backup_push_at", postgresql_where="backup_push_at IS NOT NULL"),
+        sa.Index(None, "payment_session_id", postgresql_where="payment_session_id IS NOT NULL"),
         sa.CheckConstraint("planned_end_at > start_at", name="ends_after_start"),
     )
 
@@ -61,11 +63,16 @@ class Stay(Model):
     planned_end_at: Mapped[datetime]
     ended_at: Mapped[datetime | None]
     shared: Mapped[bool]
+    # The latest session. A stay has several if the driver stops paying and starts again.
+    payment_session_id: Mapped[UUID | None] = mapped_column(
+        sa.ForeignKey(PaymentSession.id, ondelete="SET NULL")
+    )
     # Null when no backup push is pending.
     backup_push_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
     space: Mapped[SharedSpace | None] = relationship(lazy="joined", passive_deletes=True)
+    payment: Mapped[PaymentSession | None] = relationship(lazy="joined")
 
     @property
     def state(self) -> StayState:

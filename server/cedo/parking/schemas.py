@@ -14,6 +14,7 @@ from cedo.parking.models import (
     MAX_PLATE_LENGTH,
     StayState,
 )
+from cedo.payments.schemas import PaymentSessionResponse
 
 
 def normalize_plate(typed_plate: str) -> str:
@@ -91,6 +92,7 @@ class StayResponse(Schema):
     shared: bool
     state: StayState
     space_id: UUID | None
+    payment: PaymentSessionResponse | None = Field(description="The latest payment session.")
 
 
 class StayPage(Schema):

@@ -16,6 +16,7 @@ from cedo.parking.backup_push import schedule_backup_push
 from cedo.parking.cars import get_car
 from cedo.parking.models import Stay
 from cedo.parking.schemas import CreateStayRequest
+from cedo.payments.sessions import stop_session
 from cedo.spaces import lifecycle
 from cedo.users.models import User
 from cedo.users.service import publish_account_changed
@@ -74,6 +75,7 @@ def create_stay(user: User, request: CreateStayRequest) -> Stay:
         ended_at=next_start_at,
         shared=request.shared,
         space=None,
+        payment=None,
     )
     db.session.add(stay)
     if stay.ended_at is None:
@@ -140,6 +142,9 @@ def _close_stay(stay: Stay, requested_end: datetime) -> datetime:
     ended_at = max(stay.start_at, min(requested_end, get_now()))
     stay.ended_at = ended_at
     stay.backup_push_at = None
+    if stay.payment is not None:
+        # The server's clock times a payment, so `requested_end` does not apply to it.
+        stop_session(stay.payment)
     publish_account_changed(stay.user_id)
     return ended_at
 
