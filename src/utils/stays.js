@@ -14,6 +14,7 @@ export const SPACE_VISIBILITY_LEAD_MS = 30 * MINUTE_MS;
 /** Within this distance a fix cannot tell the driver from the car. */
 export const ARRIVAL_DISTANCE_METERS = 15;
 
+const MAX_CLOCK_ERROR_MS = 5000;
 const ENDING_SOON_MS = 10 * MINUTE_MS;
 
 export function getStayLabel(stay, t) {
@@ -57,6 +58,16 @@ export function getNextClockTime({ hours, minutes }, now) {
   const clockTime = { hours, minutes, seconds: 0, milliseconds: 0 };
   const today = set(now, clockTime).getTime();
   return today > now ? today : set(addDays(now, 1), clockTime).getTime();
+}
+
+/**
+ * The server shifts a stay whose start is in its future, which would turn a chosen 15:30 into
+ * 15:29:59. A stay with a custom end therefore starts earlier than the clock offset can be wrong.
+ */
+export function getStartTime(duration, now) {
+  return duration.endTime
+    ? Math.max(now - MAX_CLOCK_ERROR_MS, duration.endTime - MAX_STAY_DURATION_MS)
+    : now;
 }
 
 function getLatestEndTime(stay) {

@@ -13,7 +13,12 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAddress } from '../../hooks/useGeodata';
 import { useNow } from '../../hooks/useNow';
 import { formatDistance } from '../../utils/distance';
-import { formatTimePhrase, getDurationError, getPlannedEndTime } from '../../utils/stays';
+import {
+  formatTimePhrase,
+  getDurationError,
+  getPlannedEndTime,
+  getStartTime,
+} from '../../utils/stays';
 import CarChoiceField from './CarChoiceField';
 import DurationField from './DurationField';
 import PinPlacement from './PinPlacement';
@@ -50,9 +55,10 @@ export default function ParkHereScreen({ navigation, route }) {
     if (!carId) {
       return;
     }
-    const startTime = clock.getNow();
-    const plannedEndTime = getPlannedEndTime(duration, startTime);
-    const error = getDurationError(startTime, plannedEndTime);
+    const now = clock.getNow();
+    const startTime = getStartTime(duration, now);
+    const plannedEndTime = getPlannedEndTime(duration, now);
+    const error = getDurationError(now, plannedEndTime);
     if (error) {
       showToast({ message: t(`stays.errors.${error}`), tone: 'danger' });
       return;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Digits, IconHalo, Text } from '../../components';
+import { Banner, IconHalo, Text } from '../../components';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import {
   formatDirection,
@@ -54,7 +54,7 @@ export default function WalkSummary({ stay, fix }) {
   return (
     <Summary
       symbol={<CompassArrow bearing={bearing} />}
-      heading={<Digits size={38}>{formatDistance(distanceMeters)}</Digits>}
+      heading={<Text variant="figure">{formatDistance(distanceMeters)}</Text>}
       caption={t('stays.navigate.walk', {
         duration: formatDuration(getWalkingMinutes(distanceMeters)),
         direction: formatDirection(bearing),
