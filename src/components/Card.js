@@ -19,7 +19,7 @@ export default function Card({
       style={[
         styles.card,
         padded && styles.padded,
-        floating ? shadows.floating : shadows.card,
+        floating ? shadows.floating : fills.groupShadow,
         { backgroundColor: fills.group },
         style,
       ]}

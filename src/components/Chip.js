@@ -6,6 +6,9 @@ import { useFills } from './Surface';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// A longer label is truncated, so that the next pill of a scrolling row remains visible.
+const MAX_WIDTH = 240;
+
 /** An option pill. Alone it is a button; OptionGroup makes it a radio. */
 export default function Chip({
   label,
@@ -43,7 +46,7 @@ export default function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
-    maxWidth: '100%',
+    maxWidth: MAX_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,7 +9,10 @@ export default function ListGroup({ style, children, ...viewProps }) {
   const { colors } = useTheme();
   const fills = useFills();
   return (
-    <Surface style={[styles.group, { backgroundColor: fills.group }, style]} {...viewProps}>
+    <Surface
+      style={[styles.group, fills.groupShadow, { backgroundColor: fills.group }, style]}
+      {...viewProps}
+    >
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
@@ -21,7 +24,7 @@ export default function ListGroup({ style, children, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  group: { borderRadius: radii.card, overflow: 'hidden' },
+  group: { borderRadius: radii.card },
   // The negative margin collapses the dividers around a child that renders nothing.
   divider: { height: StyleSheet.hairlineWidth, marginTop: -StyleSheet.hairlineWidth },
 });

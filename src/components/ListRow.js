@@ -35,11 +35,14 @@ export default function ListRow({
     disabled: disabled || loading,
     'aria-busy': loading,
   };
+  // A row with custom content on the right is named by its children instead.
+  const label = right ? undefined : [title, subtitle, value].filter(Boolean).join(', ');
   const radioProps = checked !== undefined && { role: 'radio', 'aria-checked': checked };
 
   return (
     <Container
       style={[styles.row, disabled && stateStyles.disabled, style]}
+      aria-label={onPress && label}
       {...pressableProps}
       {...radioProps}
       {...containerProps}

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, sizes, spacing } from '../theme';
+import { radii, shadows, sizes, spacing, useTheme } from '../theme';
 import BackButton from './BackButton';
 import KeyboardSafeView from './KeyboardSafeView';
 import ScreenFooter from './ScreenFooter';
@@ -15,6 +16,7 @@ const MIN_MAP_HEIGHT_BELOW_HEADER = 88;
  * `mapAction` at the map's bottom right.
  */
 export default function MapPanelScreen({ map, action, mapAction, footer, onBack, children }) {
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
@@ -26,6 +28,10 @@ export default function MapPanelScreen({ map, action, mapAction, footer, onBack,
         style={[styles.mapArea, { minHeight: top + sizes.header + MIN_MAP_HEIGHT_BELOW_HEADER }]}
       >
         <View style={styles.map}>{map}</View>
+        <LinearGradient
+          colors={[`${colors.background}F2`, `${colors.background}CC`, `${colors.background}00`]}
+          style={[styles.statusBarScrim, { height: top * 1.6 }]}
+        />
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
       <Surface style={[styles.panel, shadows.floating]}>
@@ -56,6 +62,8 @@ const styles = StyleSheet.create({
   },
   mapArea: { flex: 1 },
   map: { flex: 1, marginBottom: -radii.panel },
+  // Keeps the status bar legible over any map.
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   mapAction: { position: 'absolute', right: spacing.tabGutter, bottom: 14 },
   panel: {
     flexShrink: 1,

@@ -21,7 +21,7 @@ export default function StackScreen({
   refreshControl,
   children,
 }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
       <View style={[styles.header, { marginTop: top }]}>
@@ -44,14 +44,14 @@ export default function StackScreen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + 16 }]}
         >
           {children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      <ScreenFooter>{footer}</ScreenFooter>
+      {(Boolean(footer) || !scroll) && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardSafeView>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../theme';
+import { shadows, useTheme } from '../theme';
 
 const IsOnSurfaceContext = createContext(false);
 
@@ -20,5 +20,10 @@ export function useFills() {
   const { colors } = useTheme();
   return use(IsOnSurfaceContext)
     ? { group: colors.inset, control: colors.input, controlBorder: colors.input }
-    : { group: colors.card, control: colors.card, controlBorder: colors.divider };
+    : {
+        group: colors.card,
+        groupShadow: shadows.card,
+        control: colors.card,
+        controlBorder: colors.divider,
+      };
 }

@@ -37,7 +37,12 @@ export default function Text({ variant = 'body', color, align, size, style, ...t
 
 const styles = StyleSheet.create({
   figure: { fontFamily: DISPLAY_FONT, fontSize: 38, lineHeight: 46 },
-  heading: { fontFamily: DISPLAY_FONT, fontSize: 28, lineHeight: 34 },
+  heading: {
+    fontFamily: DISPLAY_FONT,
+    fontSize: 28,
+    lineHeight: 34,
+    fontVariant: ['no-common-ligatures'],
+  },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   lead: { fontSize: 17, lineHeight: 24 },

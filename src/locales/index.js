@@ -14,7 +14,7 @@ export const LANGUAGE_NAMES = { en: 'English', it: 'Italiano' };
 const FALLBACK_LANGUAGE = 'en';
 
 /** Returns the first of the phone's preferred languages that the app supports. */
-export function getSystemLanguage() {
+export function getDeviceLanguage() {
   const locale = getLocales().find(({ languageCode }) => languageCode in LANGUAGE_NAMES);
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
@@ -22,7 +22,7 @@ export function getSystemLanguage() {
 // eslint-disable-next-line import/no-named-as-default-member -- `use` is the instance's method.
 i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, it: { translation: it } },
-  lng: getSystemLanguage(),
+  lng: getDeviceLanguage(),
   fallbackLng: FALLBACK_LANGUAGE,
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },

@@ -76,8 +76,12 @@ const styles = StyleSheet.create({
   bar: { position: 'absolute', height: sizes.tabBar, borderRadius: radii.pill },
   frost: { overflow: 'hidden', borderRadius: sizes.tabBar / 2 },
   tabs: { flex: 1, flexDirection: 'row', padding: 4, borderRadius: radii.pill },
+  // Tabs are equal unless a long label needs more.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { isValidPlate, normalizePlate } from './plates';
 
+export const MAX_CAR_COUNT = 20;
 export const MAX_NICKNAME_LENGTH = 30;
 
 /** The colours of the car form, by the key that is stored as the car's `colour`. */

@@ -1,11 +1,9 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { it } from 'date-fns/locale/it';
 import { parseISO } from 'date-fns/parseISO';
-import { set } from 'date-fns/set';
 
 import i18n from '../locales';
 
@@ -109,16 +107,4 @@ export function formatAge(time, now) {
 /** Returns the minutes from `now` to `time`, rounded up; zero or less once `time` has passed. */
 export function getMinutesUntil(time, now) {
   return Math.ceil((parseTime(time) - parseTime(now)) / MINUTE_MS);
-}
-
-/** Returns the first Date after `now` with the hour and minute of `timeOfDay`. */
-export function getNextOccurrence(timeOfDay, now) {
-  const time = parseTime(timeOfDay);
-  const today = set(parseTime(now), {
-    hours: time.getHours(),
-    minutes: time.getMinutes(),
-    seconds: 0,
-    milliseconds: 0,
-  });
-  return today > parseTime(now) ? today : addDays(today, 1);
 }

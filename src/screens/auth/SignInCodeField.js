@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
 import { Text } from '../../components';
@@ -40,8 +40,7 @@ export default function SignInCodeField({ value, onChangeText, hasError }) {
       cellCount={SIGN_IN_CODE_LENGTH}
       maxLength={MAX_PASTED_LENGTH}
       keyboardType="number-pad"
-      textContentType="oneTimeCode"
-      autoComplete={Platform.select({ android: 'sms-otp', default: 'one-time-code' })}
+      autoComplete="one-time-code"
       rootStyle={styles.cells}
       renderCell={renderCell}
     />

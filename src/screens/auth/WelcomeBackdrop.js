@@ -40,7 +40,6 @@ export default function WelcomeBackdrop() {
         <Rect width={390} height={480} fill={palette.block} />
         <G transform="rotate(28 195 240)">
           <Rect x={-200} y={330} width={414} height={320} fill={palette.park} />
-          <Rect x={92} y={34} width={66} height={62} fill={palette.park} />
           <Rect x={338} y={148} width={66} height={60} fill={palette.park} />
           <Path d="M84 392c14-26 50-24 66-8s10 44-16 48-62-14-50-40z" fill={palette.water} />
           <Path d={STREETS_PATH} stroke={palette.road} strokeWidth={6} />
@@ -55,7 +54,7 @@ export default function WelcomeBackdrop() {
       <LinearGradient
         colors={[`${colors.card}00`, colors.card]}
         locations={[0.45, 0.94]}
-        style={StyleSheet.absoluteFill}
+        style={styles.fade}
       />
       {MARKERS.map(({ space, position }) => (
         <Image
@@ -69,5 +68,7 @@ export default function WelcomeBackdrop() {
 }
 
 const styles = StyleSheet.create({
+  // Overlaps the edge, where rounding to pixels would leave a line of the map uncovered.
+  fade: { position: 'absolute', top: 0, right: 0, bottom: -2, left: 0 },
   marker: { position: 'absolute', width: 44, height: 47 },
 });

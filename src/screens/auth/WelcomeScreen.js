@@ -118,7 +118,7 @@ export default function WelcomeScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 240, justifyContent: 'flex-end', overflow: 'hidden' },
+  hero: { flexGrow: 1, minHeight: 240, justifyContent: 'flex-end' },
   form: { gap: spacing.gap, paddingTop: 4, paddingHorizontal: spacing.screenGutter },
   tagline: { marginBottom: 12 },
   footnote: { paddingHorizontal: 24 },

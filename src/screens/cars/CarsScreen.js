@@ -12,9 +12,10 @@ import {
   Text,
 } from '../../components';
 import { useToast } from '../../context/ToastContext';
-import { MAX_CAR_COUNT, useCars } from '../../hooks/useCars';
+import { useCars } from '../../hooks/useCars';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useOpenStays } from '../../hooks/useStays';
+import { MAX_CAR_COUNT } from '../../utils/cars';
 import CarCard from './CarCard';
 
 export default function CarsScreen({ navigation }) {
