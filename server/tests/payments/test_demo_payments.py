@@ -1,0 +1,13 @@
+from dev.demo.payments import seed_payment_cities
+from tests.support.clients import MILANO, read_json
+
+
+def test_the_preview_starts_in_one_zone_at_150_cents_paid_at_all_hours(driver, gateway):
+    seed_payment_cities()
+
+    response = driver.get("/payment-zones", query_string={**MILANO, "accuracyMeters": 50})
+
+    zones = read_json(response)["items"]
+    assert [(zone["ratePerHourCents"], zone["tariff"]) for zone in zones] == [
+        (150, {"paidHours": [], "holidaysFree": False, "maxStayMinutes": None})
+    ]
