@@ -61,6 +61,7 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', 'dev/*.config.js', 'scripts/**', 'tests/**'],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -13,6 +13,12 @@ import Workbench from './Workbench';
 
 const MIN_WORKBENCH_WIDTH_PX = 820;
 
+// The app animates on the phone's native driver, and react-native-web warns that it has none.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('`useNativeDriver`')) printWarning(message, ...details);
+};
+
 function createPhoneRoot({ hasControls, apiUrl }) {
   const preview = createPreview(apiUrl);
   window.cedoPreview = preview;
