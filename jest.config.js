@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
       '/assets/markers/(.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
     },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
+      pattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|fast-check|pure-rand|'),
     ),
   };
 }

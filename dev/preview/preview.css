@@ -61,7 +61,7 @@ body > div[style*='safe-area-inset-top'] {
   z-index: 10000;
   width: 56px;
   height: 14px;
-  backdrop-filter: grayscale(1) contrast(100) invert(1);
+  backdrop-filter: blur(8px) grayscale(1) contrast(100) invert(1);
   pointer-events: none;
 }
 

@@ -47,6 +47,7 @@
 }
 
 .control-row {
+  flex-wrap: wrap;
   display: flex;
   gap: 4px;
   align-items: center;
