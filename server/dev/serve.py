@@ -25,6 +25,7 @@ from dev.demo.staff import STAFF_EMAIL
 from dev.shared_state import SharedState
 from dev.smtp_sink import LOOPBACK_ADDRESS, Email, run_smtp_sink
 from dev.traffic import simulate_traffic
+from tests.support.fake_payment_gateway import ACCEPTED_CARD
 
 HOST = os.environ.get("HOST") or LOOPBACK_ADDRESS
 PORT = int(os.environ.get("PORT") or 8000)
@@ -56,10 +57,14 @@ def run_dev_server(worker: bool, traffic: bool, temporary: bool, reload: bool) -
 
         _wait_until(_is_api_ready, processes, stop_event)
         _print_addresses()
-        if map_data_directory:
-            _start_thread(lambda: import_map_data(app, map_data_directory))
-        if traffic:
-            _start_thread(lambda: simulate_traffic(app, LOCAL_URL, stop_event))
+
+        def populate_map() -> None:
+            if map_data_directory:
+                import_map_data(app, map_data_directory)
+            if traffic:
+                simulate_traffic(app, LOCAL_URL, stop_event)
+
+        threading.Thread(target=populate_map, daemon=True).start()
         _wait_until(stop_event.is_set, processes, stop_event)
 
 
@@ -167,15 +172,12 @@ def _is_api_ready() -> bool:
     return False
 
 
-def _start_thread(target: Callable[[], None]) -> None:
-    threading.Thread(target=target, daemon=True).start()
-
-
 def _print_addresses() -> None:
     click.echo(
         f"API ready at {LOCAL_URL}, staff console at {LOCAL_URL}/admin\n"
         "Sign in with any address; its code is printed here. Test logins:\n"
         f"  {INVITER_EMAIL}  driver with the invitation code {INVITER_CODE}\n"
         f"  {SEEKER_EMAIL}  driver with {SEEKER_CREDITS} credits\n"
-        f"  {STAFF_EMAIL}   staff console"
+        f"  {STAFF_EMAIL}   staff console\n"
+        f"Test card: {ACCEPTED_CARD}, with any future expiry and any CVC"
     )

@@ -1,6 +1,5 @@
 """Demo drivers who park and leave through the real API, so that the map is never empty."""
 
-import math
 import random
 import threading
 from contextlib import suppress
@@ -12,23 +11,24 @@ import httpx
 from flask import Flask
 
 from cedo.core.database import db
-from cedo.core.geometry import METERS_PER_DEGREE, Position, convert_to_longitude_degrees
+from cedo.core.geometry import Position
 from cedo.core.locales import Locale
 from cedo.users.service import create_user, find_user_by_email
 from cedo.users.tokens import issue_token
 from dev.demo import PREVIEW_START
+from dev.demo.geodata import list_street_positions
 
 DRIVER_COUNT = 14
 STEP_INTERVAL_SECONDS = 5
-MIN_DISTANCE_METERS = 80
-MAX_DISTANCE_METERS = 750
+RADIUS_METERS = 700
 EARLY_DEPARTURE_SHARE = 0.2
 # A driver parks again once the previous space has left the map.
 REST_AFTER_SPACE_IS_FREE = timedelta(minutes=20)
 
 
 class DemoDriver:
-    def __init__(self, api_url: str, token: str) -> None:
+    def __init__(self, api_url: str, token: str, street_positions: list[Position]) -> None:
+        self.street_positions = street_positions
         headers = {"Authorization": f"Bearer {token}"}
         self.client = httpx.Client(base_url=api_url, headers=headers, trust_env=False)
 
@@ -42,7 +42,7 @@ class DemoDriver:
                 self._post_json(f"/stays/{stay['id']}/end", {})
 
     def _park_car(self, now: datetime) -> dict[str, Any]:
-        position = _choose_position()
+        position = random.choice(self.street_positions)
         return self._post_json(
             "/stays",
             {
@@ -67,7 +67,9 @@ class DemoDriver:
 
 
 def simulate_traffic(app: Flask, api_url: str, stop_event: threading.Event) -> None:
-    drivers = [DemoDriver(api_url, token) for token in _issue_demo_tokens(app)]
+    with app.app_context():
+        street_positions = list_street_positions(PREVIEW_START, RADIUS_METERS)
+        drivers = [DemoDriver(api_url, token, street_positions) for token in _issue_demo_tokens()]
     while not stop_event.is_set():
         # The API is briefly unreachable while it reloads changed code.
         with suppress(httpx.HTTPError):
@@ -76,25 +78,13 @@ def simulate_traffic(app: Flask, api_url: str, stop_event: threading.Event) -> N
         stop_event.wait(STEP_INTERVAL_SECONDS)
 
 
-def _issue_demo_tokens(app: Flask) -> list[str]:
-    with app.app_context():
-        emails = [f"demo-{index}@example.com" for index in range(DRIVER_COUNT)]
-        users = [find_user_by_email(email) or create_user(email, Locale.IT) for email in emails]
-        tokens = [issue_token(user.id) for user in users]
-        db.session.commit()
+def _issue_demo_tokens() -> list[str]:
+    emails = [f"demo-{index}@example.com" for index in range(DRIVER_COUNT)]
+    users = [find_user_by_email(email) or create_user(email, Locale.IT) for email in emails]
+    tokens = [issue_token(user.id) for user in users]
+    db.session.commit()
     return tokens
 
 
 def _get_free_time(stay: dict[str, Any]) -> datetime:
     return datetime.fromisoformat(stay["endedAt"] or stay["plannedEndAt"])
-
-
-def _choose_position() -> Position:
-    distance_meters = random.uniform(MIN_DISTANCE_METERS, MAX_DISTANCE_METERS)
-    bearing = random.uniform(0, math.tau)
-    north_meters = distance_meters * math.cos(bearing)
-    east_meters = distance_meters * math.sin(bearing)
-    return Position(
-        PREVIEW_START.lat + north_meters / METERS_PER_DEGREE,
-        PREVIEW_START.lng + convert_to_longitude_degrees(east_meters, PREVIEW_START.lat),
-    )
