@@ -1,13 +1,13 @@
 """Rows are locked in this order: user, business, coupon, redemption."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime, time
 from enum import StrEnum
 from uuid import UUID, uuid4
 
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cedo.core.clock import get_today
+from cedo.core.clock import LOCAL_TIME_ZONE, get_today
 from cedo.core.database import Model
 from cedo.core.locales import Locale
 from cedo.core.nearby import Located
@@ -105,6 +105,11 @@ class Coupon(Model):
     created_at: Mapped[datetime]
 
     business: Mapped[Business] = relationship()
+
+    @property
+    def expires_at(self) -> datetime:
+        """The last second of validity, so that clients need no time zone data."""
+        return datetime.combine(self.valid_until, time(23, 59, 59), LOCAL_TIME_ZONE).astimezone(UTC)
 
     @property
     def is_expired(self) -> bool:

@@ -28,6 +28,7 @@ class CouponSummary(Schema):
     terms: str
     credit_cost: int
     valid_until: date = Field(description="The last day of validity, in Europe/Rome.")
+    expires_at: datetime = Field(description="The last second of that day.")
     stock: int | None = Field(description="The units left. Null means unlimited.")
 
 
@@ -78,6 +79,7 @@ class RedeemRequest(Schema):
 class RedeemedCouponResponse(Schema):
     id: UUID
     valid_until: date
+    expires_at: datetime
     business: BusinessResponse
 
 

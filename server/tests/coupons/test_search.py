@@ -96,6 +96,7 @@ def test_coupon_holds_no_contact_details(driver):
         "terms": "One wash per coupon.",
         "creditCost": 5,
         "validUntil": "2027-03-31",
+        "expiresAt": "2027-03-31T21:59:59Z",
         "stock": 7,
         "business": {
             "id": str(coupon.business_id),
