@@ -28,7 +28,7 @@ function deleteUnusedDirectories(rootDirectory, ids) {
   }
 }
 
-async function loadTileSets() {
+async function extractTileSets() {
   const archives = listBundledArchives();
   // The cache directory is not backed up. If the system clears it, the next launch extracts again.
   const rootDirectory = new Directory(Paths.cache, 'tiles');
@@ -50,4 +50,15 @@ async function loadTileSets() {
   return tileSets;
 }
 
-export const tileArchive = { loadTileSets };
+let pendingTileSets = null;
+
+export const tileArchive = {
+  /**
+   * Resolves to the `OfflineTiles` of each bundled archive, with its `bounds`. Concurrent callers
+   * share one extraction, because a second one would delete the first's partial directory.
+   */
+  loadTileSets() {
+    pendingTileSets ??= extractTileSets().finally(() => (pendingTileSets = null));
+    return pendingTileSets;
+  },
+};

@@ -80,6 +80,7 @@ export function useSpace(spaceId) {
     refetchInterval: isForeground && SPACE_REFETCH_INTERVAL_MS,
     gcTime: 0,
   });
+  useSocketEvent('connect', () => refetch());
   useSocketEvent('space_updated', (space) => space.id === spaceId && storeSpace(space));
   useSocketEvent('space_removed', ({ id }) => id === spaceId && markRemoved());
 

@@ -56,6 +56,14 @@ test('extracts an archive once', async () => {
   expect(asset.downloadAsync).toHaveBeenCalledTimes(1);
 });
 
+test('shares one extraction between concurrent callers', async () => {
+  const asset = await bundleArchive('milano-1');
+
+  await Promise.all([tileArchive.loadTileSets(), tileArchive.loadTileSets()]);
+
+  expect(asset.downloadAsync).toHaveBeenCalledTimes(1);
+});
+
 test('extracts again after an interruption', async () => {
   await bundleArchive('milano-1');
   await interruptExtraction();

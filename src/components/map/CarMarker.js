@@ -1,7 +1,7 @@
 import { useDevice } from '../../context/DeviceContext';
 import { markerImages } from '../../theme/markerImages';
 
-const ABOVE_OTHER_MARKERS = 100;
+const TOPMOST_Z_INDEX = 100;
 
 export default function CarMarker({ position, isExpired = false, accessibilityLabel, onPress }) {
   const { Marker } = useDevice().map;
@@ -9,7 +9,7 @@ export default function CarMarker({ position, isExpired = false, accessibilityLa
     <Marker
       position={position}
       image={isExpired ? markerImages.expiredCar : markerImages.car}
-      zIndex={ABOVE_OTHER_MARKERS}
+      zIndex={TOPMOST_Z_INDEX}
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
     />

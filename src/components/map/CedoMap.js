@@ -13,7 +13,13 @@ import Text from '../Text';
  *
  * @param {import('../../context/DeviceContext').MapViewProps} props
  */
-export default function CedoMap({ initialCenter, padding, onCenterChange, ...mapViewProps }) {
+export default function CedoMap({
+  initialCenter,
+  padding,
+  onCenterChange,
+  onLayout,
+  ...mapViewProps
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { MapView } = useDevice().map;
@@ -27,7 +33,7 @@ export default function CedoMap({ initialCenter, padding, onCenterChange, ...map
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View onLayout={onLayout} style={StyleSheet.absoluteFill}>
       <MapView
         accessibilityLabel={t('map.label')}
         initialCenter={initialCenter}

@@ -47,8 +47,8 @@ export default function CarParkDetailScreen({ route }) {
           {[t('map.carPark.kind'), street].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <StatStrip items={figures.filter(Boolean)} />
       <RestrictedZoneWarning position={carPark} />
+      <StatStrip items={figures.filter(Boolean)} />
       <Text variant="caption">{t('map.carPark.note')}</Text>
     </MapPanelScreen>
   );

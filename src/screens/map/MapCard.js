@@ -11,6 +11,8 @@ import SpaceSummaryRow from './SpaceSummaryRow';
 import StayRow from './StayRow';
 
 const MAX_ROWS_SHARE_OF_WINDOW = 0.24;
+// Below this window width, icons would push the two buttons onto separate rows.
+const MIN_WIDTH_FOR_BUTTON_ICONS = 360;
 
 /** The parked cars, the nearest space, and the map's two main actions. */
 export default function MapCard({ position, area, stays }) {
@@ -19,8 +21,9 @@ export default function MapCard({ position, area, stays }) {
   const navigation = useNavigation();
   const { choose } = useDialog();
   const showToast = useToast();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isParked = stays.length > 0;
+  const hasIcons = width >= MIN_WIDTH_FOR_BUTTON_ICONS;
 
   function chooseStayId() {
     return choose({
@@ -46,7 +49,7 @@ export default function MapCard({ position, area, stays }) {
   }
 
   return (
-    <Card floating padded={false} style={styles.card}>
+    <Card floating padded={false} style={[styles.card, { borderColor: colors.divider }]}>
       <ScrollView
         alwaysBounceVertical={false}
         style={{ maxHeight: height * MAX_ROWS_SHARE_OF_WINDOW }}
@@ -60,14 +63,14 @@ export default function MapCard({ position, area, stays }) {
       <View style={[styles.actions, !position && !isParked && styles.actionsAlone]}>
         <ButtonRow>
           <Button
-            icon="add-circle"
+            icon={hasIcons && 'add-circle'}
             title={t('map.parkHere')}
             variant={isParked ? 'outline' : 'primary'}
             onPress={() => navigation.navigate('ParkHere')}
             style={styles.button}
           />
           <Button
-            icon="walk"
+            icon={hasIcons && 'walk'}
             title={t('map.findMyCar')}
             variant={isParked ? 'primary' : 'outline'}
             onPress={() => {
@@ -82,7 +85,7 @@ export default function MapCard({ position, area, stays }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 4 },
+  card: { paddingTop: 4, borderWidth: StyleSheet.hairlineWidth },
   divider: { marginHorizontal: 14, borderTopWidth: StyleSheet.hairlineWidth },
   actions: { paddingHorizontal: 14, paddingTop: 2, paddingBottom: 14 },
   actionsAlone: { paddingTop: 10 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CreditPill, TabScreen, useTabScreenInsets } from '../../components';
@@ -25,12 +25,17 @@ export default function MapScreen({ navigation }) {
   const { stays } = useOpenStays();
   const insets = useTabScreenInsets();
   const [filter, setFilter] = useState('all');
+  const [controlsHeight, setControlsHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
-  const { mapProps, isFollowing, followFix } = useMapCamera(position, fix);
+  const padding = { top: insets.top + controlsHeight, bottom: insets.bottom + cardHeight };
+  const { mapProps, isFollowing, followFix } = useMapCamera(position, fix, padding);
   useSpaceUpdates(position, area);
 
+  const openSpace = useCallback(
+    (spaceId) => navigation.navigate('SpaceDetail', { spaceId }),
+    [navigation],
+  );
   const initialCenter = position ?? stays.map(getStayPosition).find(Boolean);
-  const padding = { top: insets.top, bottom: insets.bottom + cardHeight };
 
   return (
     <TabScreen
@@ -41,10 +46,19 @@ export default function MapScreen({ navigation }) {
         <>
           <CedoMap initialCenter={initialCenter} padding={padding} {...mapProps}>
             {filter !== 'deals' && <CarParkMarkers area={area} />}
-            {filter !== 'deals' && <SpaceMarkers position={position} stays={stays} />}
+            {filter !== 'deals' && (
+              <SpaceMarkers
+                position={position}
+                hiddenSpaceIds={stays.map(({ spaceId }) => spaceId)}
+                onPress={openSpace}
+              />
+            )}
             <StayMarkers stays={stays} />
           </CedoMap>
-          <View style={[styles.overlay, { top: insets.top }]}>
+          <View
+            onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+            style={[styles.overlay, { top: insets.top }]}
+          >
             <MapControls
               filter={filter}
               onFilterChange={setFilter}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '../../components';
+import { Button } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 
@@ -9,7 +9,7 @@ export default function SpaceActions({ space, fix, actions }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const openDirections = useOpenDirections();
-  const { take, reportOccupied, startEnRoute, stopEnRoute } = actions;
+  const { take, reportOccupied, startEnRoute } = actions;
   const withErrorToast = { onError: ({ message }) => showToast({ message, tone: 'danger' }) };
   const canReport = space.minutesLeft === 0 && !space.isOwn;
 
@@ -30,25 +30,13 @@ export default function SpaceActions({ space, fix, actions }) {
         loading={take.isPending}
         onPress={() => take.mutate(fix, withErrorToast)}
       />
-      {(canReport || space.isEnRoute) && (
-        <ButtonRow>
-          {canReport && (
-            <Button
-              variant="muted"
-              title={t('spaces.detail.report')}
-              loading={reportOccupied.isPending}
-              onPress={() => reportOccupied.mutate(undefined, withErrorToast)}
-            />
-          )}
-          {space.isEnRoute && (
-            <Button
-              variant="muted"
-              title={t('spaces.detail.stopEnRoute')}
-              loading={stopEnRoute.isPending}
-              onPress={() => stopEnRoute.mutate(undefined, withErrorToast)}
-            />
-          )}
-        </ButtonRow>
+      {canReport && (
+        <Button
+          variant="muted"
+          title={t('spaces.detail.report')}
+          loading={reportOccupied.isPending}
+          onPress={() => reportOccupied.mutate(undefined, withErrorToast)}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, MapPanelScreen, SkeletonList, StackScreen } from '../../components';
@@ -11,16 +12,21 @@ import SpaceAlternatives from './SpaceAlternatives';
 import SpaceFigures from './SpaceFigures';
 import SpaceHeading from './SpaceHeading';
 import SpaceMarker from './SpaceMarker';
+import SpaceMarkers from './SpaceMarkers';
 import SpaceNotice from './SpaceNotice';
 import TakenSpaceView from './TakenSpaceView';
 
-export default function SpaceDetailScreen({ route }) {
+export default function SpaceDetailScreen({ navigation, route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const search = useSearchPosition();
   const { space, isGone, now, error, refetch } = useSpace(spaceId);
   const actions = useSpaceActions(spaceId);
+  const openOtherSpace = useCallback(
+    (otherSpaceId) => navigation.replace('SpaceDetail', { spaceId: otherSpaceId }),
+    [navigation],
+  );
   const isReported = actions.reportOccupied.isSuccess;
   // The driver's own write removes the space by socket before its response arrives.
   const isWriting = actions.take.isPending || actions.reportOccupied.isPending;
@@ -47,15 +53,24 @@ export default function SpaceDetailScreen({ route }) {
     <MapPanelScreen
       map={
         <RouteMap from={search.fix} to={space}>
+          <SpaceMarkers
+            position={search.position}
+            hiddenSpaceIds={[spaceId]}
+            onPress={openOtherSpace}
+          />
           <SpaceMarker space={space} isSelected />
         </RouteMap>
       }
       footer={<SpaceActions space={space} fix={search.fix} actions={actions} />}
     >
       <SpaceHeading space={space} now={now} />
-      <SpaceFigures space={space} search={search} />
-      <SpaceNotice space={space} isStale={!isOnline || Boolean(error)} />
       <RestrictedZoneWarning position={space} />
+      <SpaceNotice
+        space={space}
+        isStale={!isOnline || Boolean(error)}
+        stopEnRoute={actions.stopEnRoute}
+      />
+      <SpaceFigures space={space} search={search} />
     </MapPanelScreen>
   );
 }

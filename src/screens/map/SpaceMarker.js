@@ -6,6 +6,8 @@ import { getSpaceMarkerImage } from '../../theme/markerImages';
 import { getSpaceStatus, getSpaceStreet, MAX_MINUTES_LEFT } from '../../utils/spaces';
 
 const UNRELIABLE_OPACITY = 0.6;
+// The other spaces are between the car parks, at 0, and this; the sooner free, the higher.
+const SELECTED_Z_INDEX = MAX_MINUTES_LEFT + 2;
 const RENDERED_FIELDS = [
   'id',
   'lat',
@@ -29,8 +31,7 @@ function SpaceMarker({ space, isSelected = false, isStale = false, onPress }) {
       position={space}
       image={getSpaceMarkerImage({ ...space, isSelected })}
       opacity={isStale || space.reportedOccupied ? UNRELIABLE_OPACITY : 1}
-      // The space that is free sooner is on top, and every space is above the car parks.
-      zIndex={MAX_MINUTES_LEFT - space.minutesLeft + 1}
+      zIndex={isSelected ? SELECTED_Z_INDEX : MAX_MINUTES_LEFT - space.minutesLeft + 1}
       accessibilityLabel={label}
       onPress={onPress && (() => onPress(space.id))}
     />

@@ -2,17 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 
-/** The one notice that matters most about `space`, if any. */
-export default function SpaceNotice({ space, isStale }) {
+/** Says when `space` may be out of date or occupied, and when the driver counts as en route. */
+export default function SpaceNotice({ space, isStale, stopEnRoute }) {
   const { t } = useTranslation();
   if (isStale) {
     return <Banner tone="offline" message={t('spaces.detail.stale')} />;
   }
-  if (space.reportedOccupied) {
-    return <Banner tone="warning" message={t('spaces.detail.reported')} />;
-  }
-  if (space.isEnRoute) {
-    return <Banner icon="navigate-outline" message={t('spaces.detail.enRoute')} />;
-  }
-  return null;
+  return (
+    <>
+      {space.reportedOccupied && <Banner tone="warning" message={t('spaces.detail.reported')} />}
+      {space.isEnRoute && (
+        <Banner
+          icon="navigate-outline"
+          message={stopEnRoute.error?.message ?? t('spaces.detail.enRoute')}
+          actionLabel={t('spaces.detail.stopEnRoute')}
+          onAction={() => stopEnRoute.mutate()}
+        />
+      )}
+    </>
+  );
 }

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, StackScreen, Text } from '../../components';
+import { Button, IconHalo, MapPanelScreen, Text } from '../../components';
+import CarMarker from '../../components/map/CarMarker';
+import RouteMap from '../../components/map/RouteMap';
 import RestrictedZoneWarning from '../../components/RestrictedZoneWarning';
 import { useServerClock } from '../../context/ApiContext';
 import { useReminderPermissions } from '../../hooks/reminders/useReminderPermissions';
 import { useNow } from '../../hooks/useNow';
 import { useParking } from '../../hooks/useParking';
+import { spacing } from '../../theme';
+import { getSpaceStreet } from '../../utils/spaces';
 import { formatTimePhrase, getDefaultCar } from '../../utils/stays';
 import { HOUR_MS } from '../../utils/time';
 import { useStayCommands } from '../stays/useStayCommands';
@@ -45,7 +50,12 @@ export default function TakenSpaceView({ space }) {
   }
 
   return (
-    <StackScreen
+    <MapPanelScreen
+      map={
+        <RouteMap from={null} to={position}>
+          <CarMarker position={position} accessibilityLabel={getSpaceStreet(space, t)} />
+        </RouteMap>
+      }
       footer={
         isCarAvailable ? (
           <>
@@ -66,13 +76,22 @@ export default function TakenSpaceView({ space }) {
         )
       }
     >
-      <EmptyState
-        icon="checkmark"
-        tone="success"
-        title={t('spaces.taken.title')}
-        message={t('spaces.taken.message')}
-      />
+      <View style={styles.heading}>
+        <IconHalo icon="checkmark" tone="success" size={52} />
+        <View style={styles.titles}>
+          <Text variant="title" role="heading">
+            {t('spaces.taken.title')}
+          </Text>
+          <Text color="textSecondary">{getSpaceStreet(space, t)}</Text>
+        </View>
+      </View>
+      <Text color="textSecondary">{t('spaces.taken.message')}</Text>
       <RestrictedZoneWarning position={position} />
-    </StackScreen>
+    </MapPanelScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  titles: { flex: 1 },
+});

@@ -6,7 +6,7 @@ import { useLastMapCenter } from '../../hooks/useSearchPosition';
 const STREET_ZOOM = 16;
 
 /** The camera follows `fix` until the driver pans, and its resting centre is stored. */
-export function useMapCamera(position, fix) {
+export function useMapCamera(position, fix, padding) {
   const mapRef = useRef(null);
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(true);
@@ -19,6 +19,14 @@ export function useMapCamera(position, fix) {
     }
   });
   useEffect(() => moveCamera(), [fix?.lat, fix?.lng, isFocused]);
+
+  // A banner or a taller card would otherwise cover the followed position.
+  const refitCamera = useEffectEvent(() => {
+    if (isFollowing) {
+      moveCamera();
+    }
+  });
+  useEffect(() => refitCamera(), [padding.top, padding.bottom]);
 
   return {
     mapProps: {
