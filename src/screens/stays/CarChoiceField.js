@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, CarFields, OptionGroup, Skeleton } from '../../components';
+import { Banner, CarFields, OptionGroup, Skeleton, Text } from '../../components';
 import { radii, sizes } from '../../theme';
 
 /** @param {{ choice: ReturnType<typeof import('./useCarChoice').useCarChoice> }} props */
@@ -12,7 +12,12 @@ export default function CarChoiceField({ choice, draftStayId }) {
     return <Skeleton width={120} height={sizes.touchTarget} radius={radii.pill} />;
   }
   if (!car) {
-    return <CarFields control={control} compact />;
+    return (
+      <>
+        <Text variant="headline">{t('stays.park.firstCar')}</Text>
+        <CarFields control={control} compact />
+      </>
+    );
   }
   return (
     <>
