@@ -9,6 +9,7 @@ import { useSpaceUpdates } from '../../hooks/useSpaces';
 import { useOpenStays } from '../../hooks/useStays';
 import { spacing } from '../../theme';
 import { getStayPosition } from '../../utils/stays';
+import ShopMarkers from '../store/ShopMarkers';
 import CarParkMarkers from './CarParkMarkers';
 import LocationBanner from './LocationBanner';
 import MapCard from './MapCard';
@@ -53,6 +54,7 @@ export default function MapScreen({ navigation }) {
                 onPress={openSpace}
               />
             )}
+            {filter !== 'spaces' && <ShopMarkers area={area} />}
             <StayMarkers stays={stays} />
           </CedoMap>
           <View
