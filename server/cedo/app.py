@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cedo.abuse import tasks as abuse_tasks
 from cedo.admin import commands as admin_commands
 from cedo.admin import routes as admin_routes
+from cedo.admin import tasks as admin_tasks
 from cedo.auth import routes as auth_routes
 from cedo.business_portal import routes as business_portal_routes
 from cedo.core import health
@@ -68,6 +69,7 @@ PERIODIC_TASKS = [
     *coupon_tasks.PERIODIC_TASKS,
     *abuse_tasks.PERIODIC_TASKS,
     *privacy_tasks.PERIODIC_TASKS,
+    *admin_tasks.PERIODIC_TASKS,
 ]
 SOCKET_HANDLERS = {
     "connect": handle_connect,
