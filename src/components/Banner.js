@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   // The action wraps below the notice when it would leave the notice less than its basis.
-  notice: { flexGrow: 1, flexBasis: 190, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  notice: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1, gap: 1 },
   action: {
     minHeight: 32,

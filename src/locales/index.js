@@ -19,7 +19,6 @@ export function getDeviceLanguage() {
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- `use` is the instance's method.
 i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, it: { translation: it } },
   lng: getDeviceLanguage(),

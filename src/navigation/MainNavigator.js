@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import LocationPermissionScreen from '../screens/auth/LocationPermissionScreen';
 import { useLocationStep } from '../screens/auth/useLocationStep';
 import StaySupervisor from '../screens/stays/StaySupervisor';
+import CreditSupervisor from '../screens/wallet/CreditSupervisor';
 import NavigationRoot from './NavigationRoot';
 import carRoutes from './routes/cars';
 import mapRoutes from './routes/map';
@@ -53,6 +54,7 @@ export default function MainNavigator() {
         ))}
       </Stack.Navigator>
       <StaySupervisor />
+      <CreditSupervisor />
     </NavigationRoot>
   );
 }

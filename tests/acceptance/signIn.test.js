@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { renderApp } from '../support/renderApp';
 import { createAccount, getLatestCode } from '../support/server';
 
@@ -64,6 +65,14 @@ test('an invitation link prefills the invitation code', async () => {
   expect(await screen.findByLabelText('Invitation code')).toHaveDisplayValue('AB12CD34');
 });
 
+test('a link opens its tab for a signed-in driver', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('cedo://cars');
+
+  await renderApp({ account: await createAccount() });
+
+  expect(await screen.findByRole('tab', { name: 'Cars', selected: true })).toBeOnTheScreen();
+});
+
 describe('the location step', () => {
   async function renderLocationStep(promptAnswer) {
     return renderApp({
@@ -94,12 +103,16 @@ describe('the location step', () => {
 
 test('a render error shows the recovery screen, which restarts the app', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { map } = createFakeDevice();
   const MapView = jest.fn(() => {
     throw new Error('MapView failed to render');
   });
-  const app = await renderApp({ account: await createAccount(), adapters: { map: { MapView } } });
+  const app = await renderApp({
+    account: await createAccount(),
+    adapters: { map: { ...map, MapView } },
+  });
   await screen.findByText('Cedo ran into a problem');
-  MapView.mockReturnValue(null);
+  MapView.mockImplementation((props) => <map.MapView {...props} />);
 
   await pressButton(app, 'Restart Cedo');
 
