@@ -111,7 +111,7 @@ def test_accepts_crs84_declaration():
         ({"type": "Point", "coordinates": [9.1, 45.4]}, "must be a polygon, got Point"),
         (build_polygon([[9.1, 45.4], [9.2, 45.4], [9.3, 45.4]]), "cannot be repaired"),
         (build_polygon([point[::-1] for point in OUTER_RING]), "swapped axes"),
-        (build_polygon([*OUTER_RING[:3], [0, 0]]), "x=0, y=0 lie outside Italy"),
+        (build_polygon([*OUTER_RING[:3], [9.1, 54.5]]), "x=9.1, y=54.5 lie outside Italy"),
     ],
 )
 def test_error_names_feature_and_cause(geometry, expected_message):

@@ -6,6 +6,7 @@ from functools import lru_cache
 
 import numpy
 import shapely
+from numpy.typing import NDArray
 from pyproj import CRS, Transformer
 from pyproj.exceptions import ProjError
 from shapely.geometry.base import BaseGeometry
@@ -34,7 +35,7 @@ def convert_to_wgs84(geometry: BaseGeometry, crs: str | None) -> BaseGeometry:
     if is_in_italy(converted):
         return converted
 
-    x, y = geometry.bounds[:2]
+    x, y = shapely.get_coordinates(geometry)[~mask_vertices_in_italy(converted)][0]
     coordinates = f"coordinates x={x:.10g}, y={y:.10g}"
     if is_in_italy(transform_geometry(swap_axes(geometry), transformer)):
         raise GeodataFileError(
@@ -63,8 +64,12 @@ def transform_geometry(geometry: BaseGeometry, transformer: Transformer) -> Base
 
 
 def is_in_italy(geometry: BaseGeometry) -> bool:
+    return bool(mask_vertices_in_italy(geometry).all())
+
+
+def mask_vertices_in_italy(geometry: BaseGeometry) -> NDArray[numpy.bool_]:
     # Vertices are tested because predicates on a polygon that is not yet repaired can fail.
-    return bool(shapely.contains_xy(ITALY, shapely.get_coordinates(geometry)).all())
+    return numpy.ravel(shapely.contains_xy(ITALY, shapely.get_coordinates(geometry)))
 
 
 def is_geographic(transformer: Transformer) -> bool:
