@@ -46,7 +46,7 @@ DEMO_CAR_PARKS = [
 
 def seed_geodata(map_data_directory: Path | None) -> None:
     """Add demo geodata to a new database, unless the real files will be imported."""
-    if map_data_directory:
+    if map_data_directory and not list_missing_files(map_data_directory):
         return
     import_streets(build_street_grid(), CITY)
 
@@ -66,6 +66,10 @@ def import_geodata(map_data_directory: Path) -> None:
     if source_names and DEMO_SOURCE_NAME not in source_names:
         return
 
+    if missing_files := list_missing_files(map_data_directory):
+        click.echo(f"MAP_DATA_DIR lacks {', '.join(missing_files)}, so the demo geodata stays.")
+        return
+
     click.echo(f"Importing the map data of {CITY} in the background.")
     sources.remove_source(SourceKind.CAR_PARKS, CITY, DEMO_SOURCE_NAME)
     sources.remove_source(SourceKind.RESTRICTED_ZONES, CITY, DEMO_SOURCE_NAME)
@@ -78,6 +82,11 @@ def import_geodata(map_data_directory: Path) -> None:
     # One transaction, so that an interrupted import is repeated at the next start.
     db.session.commit()
     click.echo(f"Imported the streets, car parks and restricted zones of {CITY}.")
+
+
+def list_missing_files(map_data_directory: Path) -> list[str]:
+    file_names = [EXTRACT_FILE_NAME, *CAR_PARK_FILE_NAMES, RESTRICTED_ZONE_FILE_NAME]
+    return [name for name in file_names if not (map_data_directory / name).is_file()]
 
 
 def list_street_positions(center: Position, radius_meters: float) -> list[Position]:

@@ -62,3 +62,12 @@ def test_street_positions_lie_on_streets():
     positions = geodata.list_street_positions(PREVIEW_START, 40)
 
     assert {round(position.lat, 6) for position in positions} == {45.477}
+
+
+def test_incomplete_directory_keeps_demo_data(map_data_directory):
+    (map_data_directory / "zones.csv").unlink()
+    geodata.seed_geodata(map_data_directory)
+
+    geodata.import_geodata(map_data_directory)
+
+    assert find_address(PREVIEW_START) == ("Via Demo Olmi Centro", "Milano")
