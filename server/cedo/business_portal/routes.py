@@ -1,3 +1,5 @@
+from uuid import UUID, uuid4
+
 from flask import redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
@@ -56,13 +58,18 @@ def submit_code(token: str) -> ResponseReturnValue:
     if not form.validate():
         return render_template(COUNTER_TEMPLATE, form=form, business=business), 422
 
-    process_code = counter.use_code if "mark_used" in request.form else counter.check_code
+    code, use_id = form.code.data or "", request.form.get("use_id", type=UUID)
     try:
-        check = process_code(business, form.code.data or "")
+        if use_id is None:
+            check = counter.check_code(business, code)
+        else:
+            check = counter.use_code(business, code, use_id)
     except TooManyRequestsError as error:
         return _render_rate_limited_form(COUNTER_TEMPLATE, form, error, business=business)
     # Status 200 for a wrong code too, so that the request commits the counted guess.
-    return render_template(COUNTER_TEMPLATE, form=form, business=business, check=check)
+    return render_template(
+        COUNTER_TEMPLATE, form=form, business=business, check=check, new_use_id=uuid4()
+    )
 
 
 def _render_rate_limited_form(

@@ -4,6 +4,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
+from uuid import UUID
 
 import sqlalchemy as sa
 
@@ -89,13 +90,16 @@ def check_code(business: Business, typed_code: str) -> CodeCheck:
     return CodeCheck(STATUS_BY_STATE[redemption.state], redemption)
 
 
-def use_code(business: Business, typed_code: str) -> CodeCheck:
-    """Mark a valid code as used. The status is ACCEPTED only for the call that did so."""
+def use_code(business: Business, typed_code: str, use_id: UUID) -> CodeCheck:
+    """Mark a valid code as used. The status is ACCEPTED only for the `use_id` that did so."""
     check = check_code(business, typed_code)
-    if check.redemption is None or check.status is not CodeStatus.VALID:
+    redemption = check.redemption
+    if redemption is None:
         return check
 
-    lock_coupon(check.redemption.coupon_id).used_count += 1
-    check.redemption.used_at = get_now()
-    publish_redemption_updated(check.redemption)
-    return CodeCheck(CodeStatus.ACCEPTED, check.redemption)
+    if check.status is CodeStatus.VALID:
+        lock_coupon(redemption.coupon_id).used_count += 1
+        redemption.used_at = get_now()
+        redemption.use_id = use_id
+        publish_redemption_updated(redemption)
+    return CodeCheck(CodeStatus.ACCEPTED, redemption) if redemption.use_id == use_id else check

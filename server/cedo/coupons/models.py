@@ -133,6 +133,8 @@ class Redemption(Model):
     credit_cost: Mapped[int]
     issued_at: Mapped[datetime] = mapped_column(index=True)
     used_at: Mapped[datetime | None]
+    # Identifies the form that marked the code as used, so that a double submission succeeds twice.
+    use_id: Mapped[UUID | None]
     cancelled_at: Mapped[datetime | None]
     # True from the cancellation until the periodic task has written the credit entry.
     refund_due: Mapped[bool] = mapped_column(default=False)

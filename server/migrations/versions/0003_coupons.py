@@ -94,6 +94,7 @@ def create_redemptions() -> None:
         sa.Column("credit_cost", sa.Integer(), nullable=False),
         sa.Column("issued_at", TIMESTAMP, nullable=False, index=True),
         sa.Column("used_at", TIMESTAMP),
+        sa.Column("use_id", sa.Uuid()),
         sa.Column("cancelled_at", TIMESTAMP),
         sa.Column("refund_due", sa.Boolean(), nullable=False),
     )

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from cedo.coupons.businesses import deactivate_business
@@ -13,7 +15,7 @@ def check_code(client, counter_path):
 
 @pytest.fixture
 def use_code(client, counter_path):
-    return lambda code: client.post(counter_path, data={"code": code, "mark_used": ""})
+    return lambda code: client.post(counter_path, data={"code": code, "use_id": uuid4()})
 
 
 def list_states(driver):
@@ -39,6 +41,18 @@ def test_coupon_counts_its_redemptions_and_uses(driver, coupon, use_code, code):
     use_code(code)
 
     assert (coupon.redeemed_count, coupon.used_count) == (2, 1)
+
+
+def test_double_submission_of_one_form_is_accepted_and_counts_once(
+    client, counter_path, coupon, code
+):
+    form = {"code": code, "use_id": uuid4()}
+    client.post(counter_path, data=form)
+
+    response = client.post(counter_path, data=form)
+
+    assert "Coupon accepted" in response.text
+    assert coupon.used_count == 1
 
 
 def test_expired_code_cannot_be_used(driver, use_code, code, clock):

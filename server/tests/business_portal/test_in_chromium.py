@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 import sqlalchemy as sa
 from playwright.sync_api import expect
@@ -81,7 +83,7 @@ def test_operator_marks_a_loosely_typed_code_as_used(page, counter_path, code, d
 
 
 def test_used_code_shows_when_it_was_used(page, counter_path, code, client):
-    client.post(counter_path, data={"code": code, "mark_used": ""})
+    client.post(counter_path, data={"code": code, "use_id": uuid4()})
 
     check_code(page, counter_path, code)
 

@@ -1,4 +1,5 @@
 from datetime import date
+from uuid import uuid4
 
 import pytest
 import sqlalchemy as sa
@@ -66,7 +67,7 @@ def test_refund_is_sent_live(driver, coupon, run_tasks):
 
 
 def test_used_code_is_not_refunded(coupon, code):
-    use_code(coupon.business, code)
+    use_code(coupon.business, code, uuid4())
 
     assert deactivate_business(coupon.business) == 0
 
@@ -87,7 +88,7 @@ def test_refunded_code_stays_cancelled_after_reactivation(coupon, code):
     deactivate_business(coupon.business)
     activate_business(coupon.business)
 
-    assert use_code(coupon.business, code).status is CodeStatus.CANCELLED
+    assert use_code(coupon.business, code, uuid4()).status is CodeStatus.CANCELLED
 
 
 @pytest.mark.usefixtures("code")

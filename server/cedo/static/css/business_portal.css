@@ -117,6 +117,10 @@
   color: var(--tone, var(--primary));
 }
 
+.code-check-status p {
+  font-size: 0.9375rem;
+}
+
 .code-check-status .icon-disc {
   width: 52px;
   height: 52px;

@@ -20,6 +20,7 @@ body.narrow {
 h1 {
   color: var(--display);
   font: 700 2.25rem/1.1 var(--font-display);
+  font-variant-ligatures: no-common-ligatures;
 }
 
 h2 {
@@ -140,7 +141,7 @@ main.container {
 }
 
 .site-footer span {
-  flex: 1 0 200px;
+  flex: 1 1 280px;
 }
 
 .site-footer a {

@@ -38,7 +38,8 @@
       {% if check.status == "valid" %}
         <form method="post" class="stack">
           <input type="hidden" name="code" value="{{ redemption.code }}" />
-          <button class="button" name="mark_used">{{ render_icon("check") }} {{ translate(en="Mark as used", it="Segna come usato") }}</button>
+          <input type="hidden" name="use_id" value="{{ new_use_id }}" />
+          <button class="button">{{ render_icon("check") }} {{ translate(en="Mark as used", it="Segna come usato") }}</button>
         </form>
       {% endif %}
     </div>
