@@ -1,0 +1,81 @@
+"""Properties of every page."""
+
+import pytest
+
+from cedo.abuse.models import FlagKind
+from cedo.admin.labels import LABELS
+from cedo.admin.models import AuditAction
+from cedo.credits.models import CreditReason
+from tests.support.console import read_text
+from tests.support.console_rows import PLATE, add_console_rows
+from tests.support.coupons import add_business
+from tests.support.database import record_statements
+
+MARKUP = "\"'><b>{name}</b>"
+
+
+def count_queries(client, path):
+    with record_statements() as statements:
+        assert client.get(path).status_code == 200, path
+    return len(statements)
+
+
+def test_no_page_runs_a_query_per_row(staff):
+    few_row_counts = [count_queries(staff, path) for path in add_console_rows(2)]
+    many_row_counts = [count_queries(staff, path) for path in add_console_rows(40)]
+
+    assert many_row_counts == few_row_counts
+    assert max(many_row_counts) <= 8
+
+
+@pytest.mark.parametrize("language", ["en", "it"])
+def test_markup_in_names_stays_text(staff, language):
+    staff.get(f"/admin/?lang={language}")
+    pages = {path: staff.get(path) for path in add_console_rows(2, MARKUP)}
+
+    assert {page.status_code for page in pages.values()} == {200}
+    assert [path for path, page in pages.items() if "<b>" in page.text] == []
+    assert MARKUP in read_text(pages["/admin/businesses"])
+
+
+def test_no_page_shows_a_plate_or_an_address_of_a_driver(staff):
+    pages = " ".join(staff.get(path).text for path in add_console_rows(2))
+
+    assert (PLATE in pages, "driver-" in pages) == (False, False)
+
+
+def test_list_is_paged_by_25(staff):
+    add_console_rows(30)
+
+    assert "26–30 of 30" in read_text(staff.get("/admin/businesses?page=2"))
+
+
+def test_search_matches_every_word_in_any_column(staff):
+    add_business(name="Bar Demo", address="Via Roma 1, Torino")
+    add_business(name="Bar Demo", address="Via Roma 1, Milano")
+
+    assert "1–1 of 1" in read_text(staff.get("/admin/businesses?q=torino+BAR"))
+
+
+@pytest.mark.parametrize("query", ["q=%25", "q=a%00_", "page=99999999999999999999", "page=7"])
+def test_query_that_matches_nothing_shows_the_empty_state(staff, query):
+    add_business()
+
+    assert "No results" in read_text(staff.get(f"/admin/businesses?{query}"))
+
+
+@pytest.mark.parametrize("query", ["page=-1", "page=x", "tab=unknown"])
+def test_invalid_parameter_shows_the_first_page(staff, query):
+    add_business()
+
+    assert "1–1 of 1" in read_text(staff.get(f"/admin/businesses?{query}"))
+
+
+@pytest.mark.parametrize("path", ["cities/a%00", "businesses/00000000-0000-0000-0000-000000000000"])
+def test_unknown_row_is_not_found(staff, path):
+    assert staff.get(f"/admin/{path}").status_code == 404
+
+
+@pytest.mark.parametrize("enum_class", [AuditAction, CreditReason, FlagKind])
+def test_every_value_has_a_label(enum_class):
+    assert [member for member in enum_class if member not in LABELS] == []
