@@ -4,7 +4,7 @@ import axios, { AxiosError } from 'axios';
  * Cuts the app's HTTP requests and its socket while the fake phone is offline. Socket.IO and axios
  * look these globals up when a client is created.
  *
- * @param {() => Promise<void>} waitUntilReady Holds requests back while the clocks disagree.
+ * @param {() => Promise<void>} waitUntilReady Holds traffic back while the clocks disagree.
  */
 export function interceptConnections({ device, apiUrl, waitUntilReady }) {
   const sendRequest = axios.getAdapter('xhr');
@@ -13,7 +13,7 @@ export function interceptConnections({ device, apiUrl, waitUntilReady }) {
     if (!device.getState().isOnline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    return sendRequest(config);
+    return sendRequest(config).finally(waitUntilReady);
   };
 
   const apiHost = new URL(apiUrl).host;

@@ -3,6 +3,7 @@ import { getClockOffset, setClock, setClockOffset } from '../fakes/clock';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { previewTileArchive } from '../fakes/tileArchive';
 import { interceptConnections } from './connection';
+import { interceptExternalLinks } from './externalLinks';
 import MapView from './map/MapView';
 import Marker from './map/Marker';
 import Route from './map/Route';
@@ -53,6 +54,7 @@ export function createPreview(apiUrl) {
 
   setClockOffset(device.getState().clockOffsetMs);
   setInterval(device.deliverDueNotifications, NOTIFICATION_POLL_INTERVAL_MS);
+  interceptExternalLinks(device);
   interceptConnections({ device, apiUrl, waitUntilReady: () => clockChange.catch(() => {}) });
 
   return {

@@ -1,6 +1,7 @@
 // The first request makes Metro build the bundle.
 const BUNDLE_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 60_000;
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
 
 const GRANTED_PERMISSIONS = {
   locationPermission: 'granted',
@@ -42,6 +43,10 @@ export async function openPreview(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
+  await context.route(
+    ({ hostname }) => !LOOPBACK_HOSTNAMES.includes(hostname),
+    (route) => route.abort(),
+  );
   // Hot reloading would restart the app when a source file is saved during a run.
   await context.routeWebSocket('**/hot', () => {});
   await context.addInitScript(

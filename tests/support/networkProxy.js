@@ -14,7 +14,8 @@ export async function startNetworkProxy(apiPort) {
     }
     const apiSocket = net.connect(apiPort, '127.0.0.1');
     phoneSockets.add(phoneSocket);
-    apiSocket.pipe(phoneSocket);
+    apiSocket.on('data', (chunk) => resumption.then(() => phoneSocket.write(chunk)));
+    apiSocket.on('end', () => resumption.then(() => phoneSocket.end()));
     apiSocket.on('error', () => phoneSocket.destroy());
     phoneSocket.on('error', () => apiSocket.destroy());
     phoneSocket.on('data', (chunk) => resumption.then(() => apiSocket.write(chunk)));
@@ -34,8 +35,8 @@ export async function startNetworkProxy(apiPort) {
     url: `http://127.0.0.1:${listener.address().port}`,
     setReachable,
 
-    /** Holds the phone's requests back until `promise` settles. */
-    holdRequestsUntil(promise) {
+    /** Holds requests and responses back until `promise` settles. */
+    holdTrafficUntil(promise) {
       resumption = Promise.allSettled([promise]);
       return promise;
     },

@@ -66,7 +66,7 @@ export async function renderApp({ account, deviceState, adapters } = {}) {
     /** Advances the server's and the phone's clocks, and delivers the notifications due. */
     advanceClock: (seconds) =>
       act(() =>
-        proxy.holdRequestsUntil(advanceServerClock(seconds).then(device.deliverDueNotifications)),
+        proxy.holdTrafficUntil(advanceServerClock(seconds).then(device.deliverDueNotifications)),
       ),
 
     /** Kills the app and launches it again with the same storage, calling `whileClosed` between. */

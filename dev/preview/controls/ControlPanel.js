@@ -25,6 +25,14 @@ export default function ControlPanel({ preview, children }) {
     <aside className="controls" aria-label="Preview controls">
       <SignInCodes preview={preview} />
       <NotificationList state={state} respondToNotification={device.respondToNotification} />
+      {state.openedUrl && (
+        <section>
+          <h2>Link that the app opened</h2>
+          <a href={state.openedUrl} target="_blank" rel="noreferrer">
+            {state.openedUrl}
+          </a>
+        </section>
+      )}
       <LocationControls state={state} setState={device.setState} />
       <section>
         <h2>Phone</h2>

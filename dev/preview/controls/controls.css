@@ -29,6 +29,10 @@
   color: #66627a;
 }
 
+.controls a {
+  overflow-wrap: anywhere;
+}
+
 .controls article {
   display: grid;
   gap: 4px;
