@@ -14,7 +14,8 @@ export const sizes = { touchTarget: 44, control: 50, header: 60, tabBar: 60 };
 
 export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(29, 20, 64, 0.07)' },
-  floating: { boxShadow: '0 4px 14px rgba(29, 20, 64, 0.16)' },
+  // A shadow is invisible over a dark map, so a faint ring marks the edge.
+  floating: { boxShadow: '0 0 0 1px rgba(185, 162, 245, 0.18), 0 4px 14px rgba(29, 20, 64, 0.16)' },
 };
 
 /** Styles for the interaction states of every pressable. */
