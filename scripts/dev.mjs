@@ -49,7 +49,7 @@ const expoHost = HOST === LOOPBACK_ADDRESS ? 'localhost' : 'lan';
 console.log(`Browser preview: http://localhost:${EXPO_PORT}\nAPI for phones:  ${apiUrl}`);
 
 const tileBuild = startTileBuild(mapDataDirectory);
-const { result } = concurrently(
+const { commands, result } = concurrently(
   [
     {
       name: 'server',
@@ -64,8 +64,13 @@ const { result } = concurrently(
       raw: true,
     },
   ],
-  { killOthersOn: ['success', 'failure'], successCondition: 'first' },
+  { successCondition: 'first' },
 );
+
+// Each command stops its own children. `killOthersOn` would signal them a second time.
+for (const command of commands) {
+  command.close.subscribe(() => commands.forEach((other) => other.process?.kill()));
+}
 
 await result.catch(() => {
   process.exitCode = 1;
