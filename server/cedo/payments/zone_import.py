@@ -1,5 +1,7 @@
 """Import of a city's payment zones from a GeoJSON or CSV file."""
 
+import re
+import unicodedata
 from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID, uuid5
@@ -67,7 +69,7 @@ def read_zones(input_file: InputFile, code_field: str | None = None) -> ZoneFile
     )
     features_by_key: dict[str, list[Feature]] = defaultdict(list)
     for feature in source.features:
-        features_by_key[(feature.attributes["code"] or feature.name).casefold()].append(feature)
+        features_by_key[(_read_code(feature) or feature.name).casefold()].append(feature)
     return ZoneFile([_merge_features(*item) for item in features_by_key.items()], source)
 
 
@@ -113,6 +115,15 @@ def derive_city_id(city_name: str) -> str:
     return city_id
 
 
+def _read_code(feature: Feature) -> str | None:
+    """Spreadsheets rewrite 2 as "02" or "2.0", and a changed code would lose an edited tariff."""
+    code = unicodedata.normalize("NFKC", feature.attributes["code"] or "")
+    if re.fullmatch(r"#[A-Z/0]+[!?]", code):
+        raise GeodataFileError(f"{feature.location}: the code is a spreadsheet error, {code!r}")
+    whole_number = re.fullmatch(r"([0-9]+)(?:[.,]0+)?", code)
+    return str(int(whole_number[1])) if whole_number else code or None
+
+
 def _merge_features(key: str, features: list[Feature]) -> ZoneShape:
     first = features[0]
     code = first.attributes["code"]
@@ -124,7 +135,7 @@ def _merge_features(key: str, features: list[Feature]) -> ZoneShape:
                 f"{feature.name!r}; select a unique field with --code-field or --name-field"
             )
     geometry = shapely.union_all([feature.geometry for feature in features])
-    return ZoneShape(key, code, first.name, geometry)
+    return ZoneShape(key, _read_code(first), first.name, geometry)
 
 
 def _lock_city(name: str) -> PaymentCity:

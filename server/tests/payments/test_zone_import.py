@@ -77,6 +77,22 @@ def test_a_renamed_zone_keeps_its_edited_tariff(import_features):
     assert list_rates() == [("Centro Storico", 300)]
 
 
+@pytest.mark.parametrize("code", [1, 1.0, "01", "1.00"])
+def test_another_spelling_of_a_code_keeps_the_edited_tariff(import_features, code):
+    import_features([CENTRO])
+    edit_tariffs(list_zones(), TariffSettings(rate_per_hour_cents=300))
+
+    import_features([build_feature(code, "Centro")])
+
+    assert list_rates() == [("Centro", 300)]
+
+
+def test_a_spreadsheet_error_as_a_code_is_refused(import_features):
+    result = import_features([build_feature("#REF!", "Centro")])
+
+    assert "feature 1: the code is a spreadsheet error" in result.output
+
+
 def test_a_repeated_import_removes_zones_that_the_file_lacks(import_features):
     import_features([CENTRO, STAZIONE])
 
