@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getPaymentSession, getPaymentSessions } from '../api/payments';
 import { useApi } from '../context/ApiContext';
 import { PERSISTED_QUERY } from '../offline/queryClient';
 import { useIsForeground } from './useConnectivity';
+import { usePagedQuery } from './usePagedQuery';
 import { PARKING_QUERY_KEY, useParking } from './useParking';
 import { useSocketEvent } from './useSocket';
 
@@ -49,7 +50,7 @@ export function usePaymentSession(sessionId) {
     [
       ...stays.map(({ payment }) => payment),
       ...(queryClient.getQueryData(FAILED_SESSIONS_QUERY_KEY)?.items ?? []),
-      ...flattenPages(queryClient.getQueryData(RECEIPTS_QUERY_KEY)),
+      ...(queryClient.getQueryData(RECEIPTS_QUERY_KEY)?.pages.flatMap(({ items }) => items) ?? []),
     ].find((session) => session?.id === sessionId);
 
   return { session: data ?? findStoredSession(), error, refetch };
@@ -58,14 +59,8 @@ export function usePaymentSession(sessionId) {
 /** Every session, newest first. They are stored, so that a receipt can be shown offline. */
 export function useReceipts() {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: RECEIPTS_QUERY_KEY,
-    queryFn: ({ pageParam }) => getPaymentSessions(api, { cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-    ...PERSISTED_QUERY,
-  });
+  const fetchPage = ({ cursor }) => getPaymentSessions(api, { cursor });
+  return usePagedQuery(RECEIPTS_QUERY_KEY, fetchPage, PERSISTED_QUERY);
 }
 
 /** The sessions whose charge was declined, including those of ended and deleted stays. */
@@ -77,8 +72,4 @@ export function useFailedSessions() {
     ...PERSISTED_QUERY,
   });
   return data?.items ?? NO_SESSIONS;
-}
-
-function flattenPages(data) {
-  return data?.pages.flatMap(({ items }) => items) ?? NO_SESSIONS;
 }

@@ -10,6 +10,7 @@ import { useOpenStays } from '../../hooks/useStays';
 import { spacing } from '../../theme';
 import { getStayPosition } from '../../utils/stays';
 import ShopMarkers from '../store/ShopMarkers';
+import { MapPaymentWarnings } from '../payments/PaymentWarnings';
 import CarParkMarkers from './CarParkMarkers';
 import LocationBanner from './LocationBanner';
 import MapCard from './MapCard';
@@ -68,6 +69,7 @@ export default function MapScreen({ navigation }) {
               isFollowing={isFollowing}
               onRecenter={followFix}
             />
+            <MapPaymentWarnings />
             <StaleSpacesBanner position={position} floating />
             {!fix && !isLocating && <LocationBanner />}
           </View>

@@ -1,46 +1,46 @@
-import { FlashList } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  Banner,
-  EmptyState,
-  ListItem,
-  ListRow,
-  SectionLabel,
-  SkeletonList,
-  StackScreen,
-} from '../../components';
-import { useIsOnline } from '../../hooks/useConnectivity';
+import { EmptyState, ListRow, StackScreen } from '../../components';
+import DayGroupedList from '../../components/DayGroupedList';
 import { useNow } from '../../hooks/useNow';
 import { useReceipts } from '../../hooks/usePaymentSessions';
-import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { getSessionStatus, getZoneLabel } from '../../utils/payments';
 import { formatPlate } from '../../utils/plates';
-import { formatClockTime, formatDay, MINUTE_MS } from '../../utils/time';
+import { formatClockTime, MINUTE_MS } from '../../utils/time';
 import QueryPlaceholder from './QueryPlaceholder';
 import { STATUS_STYLES } from './sessionStatus';
 
 export default function ReceiptsScreen({ navigation }) {
   const { t } = useTranslation();
-  const query = useReceipts();
+  const now = useNow(MINUTE_MS);
+  const receipts = useReceipts();
   const title = t('settings.receipts');
 
-  if (query.data?.length > 0) {
+  if (receipts.items.length > 0) {
     return (
       <StackScreen title={title} scroll={false}>
-        <ReceiptList
-          query={query}
-          onOpen={(sessionId) => navigation.navigate('Payment', { sessionId })}
+        <DayGroupedList
+          items={receipts.items}
+          getTime={({ startedAt }) => startedAt}
+          renderRow={(session) => (
+            <ReceiptRow
+              session={session}
+              status={getSessionStatus(session, now)}
+              onPress={() => navigation.navigate('Payment', { sessionId: session.id })}
+            />
+          )}
+          paging={receipts}
+          offlineMessage={t('payments.receipts.offline')}
         />
       </StackScreen>
     );
   }
   return (
     <StackScreen title={title}>
-      {query.data ? (
+      {receipts.isLoading || receipts.error ? (
+        <QueryPlaceholder error={receipts.error} onRetry={receipts.refetch} rowCount={6} />
+      ) : (
         <EmptyState
           icon="receipt-outline"
           title={t('payments.receipts.emptyTitle')}
@@ -48,85 +48,25 @@ export default function ReceiptsScreen({ navigation }) {
           actionLabel={t('stays.backToMap')}
           onAction={() => navigation.popTo('Tabs', { screen: 'Map' })}
         />
-      ) : (
-        <QueryPlaceholder error={query.error} onRetry={query.refetch} rowCount={6} />
       )}
     </StackScreen>
   );
 }
 
-function ReceiptList({ query, onOpen }) {
+function ReceiptRow({ session, status, onPress }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const now = useNow(MINUTE_MS);
-  const { data: sessions, error, hasNextPage, isFetching, isFetchNextPageError } = query;
-
-  function renderSession({ item: session, index }) {
-    const startsOtherDay = (other) => !other || !isSameDay(other.startedAt, session.startedAt);
-    const isFirstOfDay = startsOtherDay(sessions[index - 1]);
-    return (
-      <>
-        {isFirstOfDay && (
-          <SectionLabel style={styles.day}>{formatDay(session.startedAt, now)}</SectionLabel>
-        )}
-        <ListItem isFirst={isFirstOfDay} isLast={startsOtherDay(sessions[index + 1])}>
-          <ReceiptRow session={session} now={now} onPress={() => onOpen(session.id)} />
-        </ListItem>
-      </>
-    );
-  }
-
-  const renderError = (onRetry) => (
-    <Banner
-      tone="danger"
-      message={error.message}
-      actionLabel={t('common.retry')}
-      onAction={() => onRetry()}
-    />
-  );
-
-  return (
-    <FlashList
-      data={sessions}
-      keyExtractor={({ id }) => id}
-      renderItem={renderSession}
-      onEndReached={() => hasNextPage && !isFetching && query.fetchNextPage()}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          {!isOnline && <Banner tone="offline" message={t('payments.receipts.offline')} />}
-          {isOnline && query.isRefetchError && renderError(query.refetch)}
-        </>
-      }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage && <SkeletonList rowCount={2} />}
-          {isFetchNextPageError && !isFetching && renderError(query.fetchNextPage)}
-        </View>
-      }
-    />
-  );
-}
-
-function ReceiptRow({ session, now, onPress }) {
-  const { t } = useTranslation();
-  const status = getSessionStatus(session, now);
   const isSettled = status === 'paid' || status === 'free';
-  const times = [session.startedAt, session.paidUntil].map(formatClockTime).join('–');
+  const detail = isSettled
+    ? [session.startedAt, session.paidUntil].map(formatClockTime).join('–')
+    : t(`payments.status.${status}`);
   return (
     <ListRow
       {...(isSettled ? { icon: 'receipt-outline' } : STATUS_STYLES[status])}
       title={`${session.cityName} · ${getZoneLabel(session, t)}`}
-      subtitle={`${formatPlate(session.plate)} · ${isSettled ? times : t(`payments.status.${status}`)}`}
+      subtitle={`${formatPlate(session.plate)} · ${detail}`}
       value={formatMoney(session.amountCents)}
       valueColor={status === 'failed' ? 'danger' : undefined}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screenGutter },
-  day: { marginTop: 16, marginBottom: 8 },
-  footer: { paddingVertical: spacing.gap },
-});
