@@ -1,5 +1,7 @@
 /** @import { Coupon, Redemption } from '../api/coupons' */
 
+import { getDistanceMeters } from './distance';
+
 function isExpired({ expiresAt }, now) {
   return now > Date.parse(expiresAt);
 }
@@ -30,4 +32,12 @@ export function getRedeemRefusal(coupon, account, now) {
  */
 export function getRedemptionState({ state, coupon }, now) {
   return state === 'issued' && isExpired(coupon, now) ? 'expired' : state;
+}
+
+/** @param {Coupon[]} coupons */
+export function sortByDistance(coupons, position) {
+  return coupons
+    .map((coupon) => ({ coupon, meters: getDistanceMeters(position, coupon.business) }))
+    .sort((first, second) => first.meters - second.meters)
+    .map(({ coupon }) => coupon);
 }

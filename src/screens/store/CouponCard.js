@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components';
 import { radii, spacing, stateStyles } from '../../theme';
 import BusinessPicture from './BusinessPicture';
 
 const PICTURE_SIZE = 80;
+const NARROW_PICTURE_SIZE = 60;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 const CARD_PADDING = 12;
 
 export const COUPON_CARD_HEIGHT = PICTURE_SIZE + 2 * CARD_PADDING;
@@ -19,6 +21,8 @@ export default function CouponCard({
   onPress,
   children,
 }) {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const size = isNarrow ? NARROW_PICTURE_SIZE : PICTURE_SIZE;
   return (
     <View style={styles.row}>
       <Card
@@ -29,8 +33,8 @@ export default function CouponCard({
       >
         <BusinessPicture
           business={business}
-          iconSize={32}
-          style={[styles.picture, isDimmed && stateStyles.disabled]}
+          iconSize={size * 0.4}
+          style={[styles.picture, { width: size, height: size }, isDimmed && stateStyles.disabled]}
         />
         <View style={styles.texts}>
           <Text variant="strong" numberOfLines={2}>
@@ -50,7 +54,7 @@ export default function CouponCard({
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.gap },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: CARD_PADDING },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.tile },
+  picture: { borderRadius: radii.tile },
   texts: { flex: 1, gap: 1 },
   status: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Banner,
@@ -22,9 +22,13 @@ import CouponFacts from './CouponFacts';
 import CouponHeading from './CouponHeading';
 import RedeemButton from './RedeemButton';
 
+// In a shorter window, a large heading would push the terms out of view.
+const MIN_HEIGHT_FOR_LARGE_HEADING = 780;
+
 export default function CouponDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { height } = useWindowDimensions();
   const now = useNow(MINUTE_MS);
   const { creditBalance } = useAccount();
   const { data: coupon, error, refetch } = useCoupon(route.params.couponId);
@@ -72,7 +76,12 @@ export default function CouponDetailScreen({ route, navigation }) {
 
   return (
     <StackScreen title={title} footer={<RedeemButton key={coupon.id} coupon={coupon} now={now} />}>
-      <CouponHeading business={coupon.business} title={coupon.title} style={styles.heading} />
+      <CouponHeading
+        business={coupon.business}
+        title={coupon.title}
+        large={height >= MIN_HEIGHT_FOR_LARGE_HEADING}
+        style={styles.heading}
+      />
       {unusedRedemption && (
         <Banner
           tone="success"

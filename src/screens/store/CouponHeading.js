@@ -5,18 +5,24 @@ import { Text } from '../../components';
 import { brandColors, radii } from '../../theme';
 import BusinessPicture from './BusinessPicture';
 
-const PICTURE_HEIGHT = 96;
+const REGULAR_LAYOUT = { iconSize: 52, iconTop: 32, titleTop: 96 };
+const LARGE_LAYOUT = { iconSize: 80, iconTop: 56, titleTop: 164 };
 const IMAGE_SCRIM = ['rgba(14, 10, 32, 0)', 'rgba(14, 10, 32, 0.68)', 'rgba(14, 10, 32, 0.82)'];
 
 /** The offer's title over its business's picture. It fills the top of an unpadded Card. */
-export default function CouponHeading({ business, title, style }) {
+export default function CouponHeading({ business, title, large = false, style }) {
+  const { iconSize, iconTop, titleTop } = large ? LARGE_LAYOUT : REGULAR_LAYOUT;
   return (
-    <View style={[styles.heading, style]}>
-      <BusinessPicture business={business} iconSize={52} style={styles.picture} />
+    <View style={[styles.heading, { paddingTop: titleTop }, style]}>
+      <BusinessPicture
+        business={business}
+        iconSize={iconSize}
+        style={[styles.picture, { paddingTop: iconTop }]}
+      />
       {business.imagePath && (
         <LinearGradient
           colors={IMAGE_SCRIM}
-          locations={[0.2, 0.6, 1]}
+          locations={large ? [0.4, 0.72, 1] : [0.2, 0.6, 1]}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -34,11 +40,10 @@ const styles = StyleSheet.create({
   heading: {
     gap: 2,
     paddingHorizontal: 20,
-    paddingTop: PICTURE_HEIGHT,
     paddingBottom: 22,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
-  picture: { position: 'absolute', inset: 0, justifyContent: 'flex-start', paddingTop: 32 },
+  picture: { position: 'absolute', inset: 0, justifyContent: 'flex-start' },
 });

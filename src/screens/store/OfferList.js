@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, OptionGroup, Text } from '../../components';
 import PagedTabList from '../../components/PagedTabList';
 import { useCoupons } from '../../hooks/useCoupons';
 import { useSearchPosition } from '../../hooks/useSearchPosition';
+import { sortByDistance } from '../../utils/coupons';
 import BusinessFormRow from './BusinessFormRow';
 import { COUPON_CARD_HEIGHT } from './CouponCard';
 import OfferCard from './OfferCard';
@@ -17,6 +19,11 @@ export default function OfferList({ header, radiusMeters, onRadiusChange }) {
   const navigation = useNavigation();
   const { position, area, fix, isLocating } = useSearchPosition();
   const coupons = useCoupons(area, radiusMeters);
+  // The server sorts from the rounded `area`, and the rows show distances from `position`.
+  const items = useMemo(
+    () => (position ? sortByDistance(coupons.items, position) : coupons.items),
+    [coupons.items, position],
+  );
   const isPositionUnknown = !fix && !isLocating;
 
   const radiusOptions = [
@@ -26,7 +33,7 @@ export default function OfferList({ header, radiusMeters, onRadiusChange }) {
 
   return (
     <PagedTabList
-      list={coupons}
+      list={{ ...coupons, items }}
       renderItem={({ item }) => <OfferCard coupon={item} position={position} />}
       rowHeight={COUPON_CARD_HEIGHT}
       offlineMessage={t('store.offersOffline')}

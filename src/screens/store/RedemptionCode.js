@@ -24,7 +24,7 @@ export default function RedemptionCode({ code, isUsable }) {
         >
           <Text
             variant="title"
-            size={30}
+            size={28}
             maxFontSizeMultiplier={1.1}
             color={isUsable ? 'display' : 'textSecondary'}
             style={!isUsable && styles.struckOut}
