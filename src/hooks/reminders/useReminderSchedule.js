@@ -5,6 +5,7 @@ import { useServerClock } from '../../context/ApiContext';
 import { useDevice } from '../../context/DeviceContext';
 import { useUserData } from '../../context/UserDataContext';
 import { reconcileReminders } from '../../offline/reconcileReminders';
+import { buildPaidStayReminders } from '../../utils/paymentReminders';
 import {
   buildReminders,
   REMINDER_CATEGORY_ID,
@@ -29,7 +30,12 @@ export function useReminderSchedule({ onError }) {
   const lastRun = useRef(Promise.resolve());
 
   const reminders = useMemo(
-    () => stays.flatMap((stay) => buildReminders(stay, { leadMinutes, t })),
+    () =>
+      stays.flatMap((stay) =>
+        stay.payment?.state === 'running'
+          ? buildPaidStayReminders(stay, { leadMinutes, t })
+          : buildReminders(stay, { leadMinutes, t }),
+      ),
     [stays, leadMinutes, t],
   );
 

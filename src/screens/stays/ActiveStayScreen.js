@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, ListGroup, StackScreen } from '../../components';
 import { useStay } from '../../hooks/useStays';
 import { getStayPosition } from '../../utils/stays';
+import { StayPaymentWarnings } from '../payments/PaymentWarnings';
+import StayPaymentRow from '../payments/StayPaymentRow';
 import ClosedStay from './ClosedStay';
 import CountdownRing from './CountdownRing';
 import ExtensionChips from './ExtensionChips';
@@ -61,12 +63,14 @@ export default function ActiveStayScreen({ navigation, route }) {
         </>
       }
     >
+      <StayPaymentWarnings stay={stay} />
       <StayBanners stay={stay} />
       <CountdownRing stay={stay} />
       <ExtensionChips stay={stay} />
       <ListGroup>
         <LocationRow stay={stay} onPress={openNavigation} />
         <CarRow stay={stay} />
+        <StayPaymentRow stay={stay} />
         <SharingRow stay={stay} />
         <StayNoteRow stayId={stay.id} />
       </ListGroup>

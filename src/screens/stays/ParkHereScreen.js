@@ -19,6 +19,8 @@ import {
   getPlannedEndTime,
   getStartTime,
 } from '../../utils/stays';
+import PayByPhoneSwitch from '../payments/PayByPhoneSwitch';
+import { usePayByPhoneChoice } from '../payments/usePayByPhoneChoice';
 import CarChoiceField from './CarChoiceField';
 import DurationField from './DurationField';
 import PinPlacement from './PinPlacement';
@@ -45,6 +47,7 @@ export default function ParkHereScreen({ navigation, route }) {
   const pin = useStayPin(route.params?.position);
   const { position } = pin;
   const address = useAddress(position);
+  const payByPhone = usePayByPhoneChoice(pin);
 
   usePreventRemove(pin.isAdjusting, pin.cancelAdjusting);
 
@@ -66,6 +69,7 @@ export default function ParkHereScreen({ navigation, route }) {
     const stay = { id: stayId, carId, position, address, startTime, plannedEndTime, shared };
     if (await startStay(stay)) {
       navigation.replace('ActiveStay', { stayId });
+      payByPhone.continueToPayment(stayId);
       await requestNotifications();
     }
   }
@@ -97,6 +101,7 @@ export default function ParkHereScreen({ navigation, route }) {
       <DurationField duration={duration} onChange={setDuration} />
       <ListGroup>
         <ShareSwitch value={shared} onValueChange={setShared} />
+        <PayByPhoneSwitch choice={payByPhone} duration={duration} />
         <StayNoteRow stayId={stayId} />
       </ListGroup>
     </MapPanelScreen>

@@ -8,6 +8,7 @@ import { useBackupPush } from '../../hooks/reminders/useBackupPush';
 import { useReminderResponses } from '../../hooks/reminders/useReminderResponses';
 import { useReminderSchedule } from '../../hooks/reminders/useReminderSchedule';
 import { useAccountSync } from '../../hooks/useAccountSync';
+import { usePaymentSync } from '../../hooks/usePaymentSessions';
 import { useStayNoteCleanup } from '../../hooks/useStayNotes';
 import { useOpenStays } from '../../hooks/useStays';
 import { REMINDER_EXTENSION_MINUTES } from '../../utils/reminders';
@@ -23,6 +24,7 @@ export default function StaySupervisor() {
   const { extendStayBy, leaveStay } = useStayCommands();
 
   useAccountSync();
+  usePaymentSync();
   useStayNoteCleanup();
 
   useReminderSchedule({

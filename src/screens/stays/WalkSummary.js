@@ -69,7 +69,7 @@ function Summary({ symbol, heading, caption }) {
       {symbol}
       <View style={styles.texts}>
         {heading}
-        {Boolean(caption) && <Text color="textSecondary">{caption}</Text>}
+        {Boolean(caption) && <Text variant="caption">{caption}</Text>}
       </View>
     </View>
   );

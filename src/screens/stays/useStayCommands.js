@@ -5,7 +5,9 @@ import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useStayActions } from '../../hooks/useStayActions';
+import { isSessionRunning } from '../../utils/payments';
 import { formatTimePhrase, getExtendedEndTime, getExtensionError } from '../../utils/stays';
+import { usePaymentCommands } from '../payments/usePaymentCommands';
 
 /**
  * The driver's commands on a stay, with their questions and toasts, shared by the screens and the
@@ -18,6 +20,7 @@ export function useStayCommands() {
   const showToast = useToast();
   const { confirm } = useDialog();
   const actions = useStayActions();
+  const { extendRunningPayment } = usePaymentCommands();
 
   async function reportWrite(write, successMessage) {
     try {
@@ -38,13 +41,22 @@ export function useStayCommands() {
       return false;
     }
     const until = formatTimePhrase('until', plannedEndTime, now);
-    return reportWrite(
+    const isStored = await reportWrite(
       actions.extendStay(stay.id, plannedEndTime),
       t('stays.toasts.extended', { until }),
     );
+    if (isStored) {
+      extendRunningPayment(stay, plannedEndTime);
+    }
+    return isStored;
   }
 
   function getDepartureMessage(stay) {
+    const now = clock.getNow();
+    if (isSessionRunning(stay.payment, now)) {
+      const until = formatTimePhrase('until', stay.payment.paidUntil, now);
+      return isOnline ? t('payments.stay.left') : t('payments.stay.leftOffline', { until });
+    }
     if (!isOnline) {
       return t('stays.toasts.leftOffline');
     }
