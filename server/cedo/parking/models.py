@@ -48,6 +48,7 @@ class Stay(Model):
         sa.Index(None, "user_id", "start_at", "id"),
         sa.Index(None, "backup_push_at", postgresql_where="backup_push_at IS NOT NULL"),
         sa.Index(None, "payment_session_id", postgresql_where="payment_session_id IS NOT NULL"),
+        sa.Index("ix_stays_retention", "start_at", postgresql_where="NOT retention_applied"),
         sa.CheckConstraint("planned_end_at > start_at", name="ends_after_start"),
     )
 
@@ -70,6 +71,8 @@ class Stay(Model):
     # Null when no backup push is pending.
     backup_push_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+    # A null position does not imply it: a deleted stay keeps its space row until retention.
+    retention_applied: Mapped[bool] = mapped_column(server_default=sa.false(), default=False)
 
     space: Mapped[SharedSpace | None] = relationship(lazy="joined", passive_deletes=True)
     payment: Mapped[PaymentSession | None] = relationship(lazy="joined")

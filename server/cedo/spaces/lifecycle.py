@@ -8,12 +8,20 @@ from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID, uuid4
 
+import sqlalchemy as sa
+
 from cedo.core.clock import get_now
 from cedo.core.database import db
 from cedo.core.geometry import Position
 from cedo.credits.service import award_share_credit
 from cedo.geodata.addresses import find_address
-from cedo.spaces.models import VISIBLE_AFTER_FREE, VISIBLE_BEFORE_FREE, SharedSpace, SpaceState
+from cedo.spaces.models import (
+    IS_LIVE,
+    VISIBLE_AFTER_FREE,
+    VISIBLE_BEFORE_FREE,
+    SharedSpace,
+    SpaceState,
+)
 from cedo.spaces.sockets import publish_space_removed, publish_spaces_updated
 from cedo.users.models import User
 
@@ -65,6 +73,15 @@ def withdraw_space(space: SharedSpace, sharer: User) -> None:
     with change_space(space, sharer):
         if space.state is not SpaceState.TAKEN:
             close_space(space, SpaceState.LAPSED)
+
+
+def delete_spaces(condition: sa.ColumnElement[bool]) -> None:
+    """Delete the matching rows, and remove the visible ones from seekers' maps."""
+    now = get_now()
+    for space in db.session.scalars(sa.select(SharedSpace).where(condition, IS_LIVE)):
+        if space.is_visible(now):
+            publish_space_removed(space)
+    db.session.execute(sa.delete(SharedSpace).where(condition))
 
 
 @contextmanager

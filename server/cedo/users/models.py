@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
 
+from cedo.core.clock import get_now
 from cedo.core.database import Model
 from cedo.core.locales import Locale
 
@@ -49,3 +50,4 @@ class SocketConnection(Model):
     session_token_id: Mapped[UUID] = mapped_column(
         sa.ForeignKey(SessionToken.id, ondelete="CASCADE"), index=True
     )
+    connected_at: Mapped[datetime] = mapped_column(default=get_now, index=True)

@@ -125,6 +125,7 @@ def upgrade() -> None:
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_token_id", sa.Uuid(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_token_id"],
             ["session_tokens.id"],
@@ -133,6 +134,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("socket_id", name="pk_socket_connections"),
     )
+    op.create_index("ix_socket_connections_connected_at", "socket_connections", ["connected_at"])
     op.create_index(
         "ix_socket_connections_session_token_id", "socket_connections", ["session_token_id"]
     )
@@ -151,6 +153,7 @@ def upgrade() -> None:
         sa.Column("shared", sa.Boolean(), nullable=False),
         sa.Column("backup_push_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retention_applied", sa.Boolean(), server_default=sa.false(), nullable=False),
         sa.CheckConstraint("planned_end_at > start_at", name=op.f("ck_stays_ends_after_start")),
         sa.ForeignKeyConstraint(
             ["car_id"], ["cars.id"], name="fk_stays_car_id", ondelete="CASCADE"
@@ -167,6 +170,9 @@ def upgrade() -> None:
         postgresql_where="backup_push_at IS NOT NULL",
     )
     op.create_index("ix_stays_car_id_start_at", "stays", ["car_id", "start_at"])
+    op.create_index(
+        "ix_stays_retention", "stays", ["start_at"], postgresql_where="NOT retention_applied"
+    )
     op.create_index("ix_stays_start_at", "stays", ["start_at"])
     op.create_index("ix_stays_user_id_start_at_id", "stays", ["user_id", "start_at", "id"])
     op.create_index(
