@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,6 +8,15 @@ import * as v from 'valibot';
 
 /** Spread into a query's options to store its data on the phone. The keys must be a bounded set. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
+
+/** Like PERSISTED_QUERY, but stored at once: other saves are throttled, and lost if the app is killed. */
+export const DURABLE_QUERY = { ...PERSISTED_QUERY, meta: { isPersisted: true, isDurable: true } };
+
+const DEHYDRATE_OPTIONS = {
+  shouldDehydrateMutation: () => false,
+  // The default keeps only successful queries, so one failed refetch would erase the data.
+  shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted && state.data !== undefined,
+};
 
 const QUERY_CACHE_RECORD = {
   name: 'queryCache',
@@ -56,15 +65,23 @@ export async function persistQueries(queryClient, storage) {
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
-  return persistQueryClientSubscribe({
+  const stopThrottledSaves = persistQueryClientSubscribe({
     queryClient,
     persister,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      // The default keeps only successful queries, so one failed refetch would erase the data.
-      shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted && state.data !== undefined,
-    },
+    dehydrateOptions: DEHYDRATE_OPTIONS,
   });
+  const stopDurableSaves = queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type === 'success' && query.meta?.isDurable) {
+      const clientState = dehydrate(queryClient, DEHYDRATE_OPTIONS);
+      const client = omitQueryErrors({ buster: '', timestamp: Date.now(), clientState });
+      // The throttled save that follows is the retry.
+      storage.setValue(QUERY_CACHE_RECORD, client).catch(() => {});
+    }
+  });
+  return () => {
+    stopThrottledSaves();
+    stopDurableSaves();
+  };
 }
 
 // An ApiError does not survive JSON, and it describes a request of a previous launch.

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
-import { createQueryClient, PERSISTED_QUERY, persistQueries } from '../../src/offline/queryClient';
+import {
+  createQueryClient,
+  DURABLE_QUERY,
+  PERSISTED_QUERY,
+  persistQueries,
+} from '../../src/offline/queryClient';
 import { clearStorage, openStorage } from '../../src/offline/storage';
 
 const COUNT_RECORD = { name: 'count', schema: v.number(), defaultValue: 0 };
@@ -85,6 +90,18 @@ describe('query cache', () => {
     const restoredClient = await restartApp();
 
     expect(restoredClient.getQueriesData({})).toEqual([[['spaces'], 1]]);
+  });
+
+  test('stores a durable query without waiting for the throttle', async () => {
+    const queryClient = await openQueryClient();
+    const query = { queryKey: ['redemptions'], ...DURABLE_QUERY };
+    await queryClient.fetchQuery({ ...query, queryFn: () => 1 });
+    await jest.advanceTimersByTimeAsync(10);
+
+    queryClient.setQueryData(['redemptions'], 2);
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect((await openQueryClient()).getQueryData(['redemptions'])).toBe(2);
   });
 
   test('keeps the data of a query whose refetch failed', async () => {
