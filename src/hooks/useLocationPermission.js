@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
+import { Linking } from 'react-native';
 import { useDevice } from '../context/DeviceContext';
 
 const PERMISSION_QUERY_KEY = ['locationPermission'];
@@ -26,6 +26,7 @@ export function useLocationPermission() {
     status: permission?.status,
     isPrecise: permission?.isPrecise ?? false,
     requestPermission,
-    enableLocation: permission?.status === 'undetermined' ? requestPermission : openSettings,
+    enableLocation:
+      permission?.status === 'undetermined' ? requestPermission : () => Linking.openSettings(),
   };
 }

@@ -1,12 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import ActiveStayScreen from '../../src/screens/stays/ActiveStayScreen';
 import { createRefusal } from '../support/fakeApi';
 import { renderScreen } from '../support/renderScreen';
 import { buildResponses, buildStay, getRequestBodies, getTimestamp, setTimeOfDay } from './records';
-
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 beforeEach(() => setTimeOfDay('14:18'));
 
@@ -133,7 +131,7 @@ describe('permission banners', () => {
 
     await press('Turn on');
 
-    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('allowing exact alarms removes their banner', async () => {

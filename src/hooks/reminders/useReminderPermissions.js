@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 
@@ -28,7 +28,7 @@ export function useReminderPermissions() {
     requestNotifications,
 
     enableNotifications: () =>
-      data?.status === 'denied' ? openSettings() : requestNotifications(),
+      data?.status === 'denied' ? Linking.openSettings() : requestNotifications(),
 
     async enableExactAlarms() {
       await notifications.requestExactAlarms();

@@ -1,7 +1,6 @@
-import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Linking, StyleSheet } from 'react-native';
 
 import { Banner, Button, ListGroup, ListRow, StackScreen, Text, TextField } from '../../components';
 import { useDevice } from '../../context/DeviceContext';
@@ -80,7 +79,7 @@ export default function StayNoteScreen({ navigation, route }) {
           tone="warning"
           message={t('stays.note.accessDenied')}
           actionLabel={t('common.openSettings')}
-          onAction={() => openSettings()}
+          onAction={() => Linking.openSettings()}
         />
       )}
       <ListGroup>
