@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from cedo.abuse import tasks as abuse_tasks
@@ -21,6 +21,8 @@ from cedo.core.events import init_events, socket_server
 from cedo.core.json_provider import OrjsonProvider
 from cedo.core.mail import init_mail
 from cedo.core.openapi import init_openapi
+from cedo.core.redis_client import init_redis
+from cedo.core.request_log import RequestLoggingApp
 from cedo.core.settings import Settings, load_settings
 from cedo.coupons import routes as coupon_routes
 from cedo.coupons import tasks as coupon_tasks
@@ -40,7 +42,9 @@ from cedo.push.sender import PushSender, SocketPushSender
 from cedo.spaces import routes as space_routes
 from cedo.spaces import tasks as space_tasks
 from cedo.spaces.sockets import handle_watch_area
-from cedo.users.sockets import handle_connect, handle_disconnect
+from cedo.users.authentication import token_auth
+from cedo.users.request_limit import authenticate_request
+from cedo.users.sockets import handle_connect, handle_disconnect, limit_message_rate
 
 MAX_BODY_BYTES = 16 * 1024
 
@@ -74,7 +78,7 @@ PERIODIC_TASKS = [
 SOCKET_HANDLERS = {
     "connect": handle_connect,
     "disconnect": handle_disconnect,
-    "watch_area": handle_watch_area,
+    "watch_area": limit_message_rate(handle_watch_area),
 }
 
 
@@ -86,7 +90,7 @@ def create_app(
     clock: Clock,
     socket_options: Mapping[str, Any] | None = None,
 ) -> APIFlask:
-    app = APIFlask("cedo", title="Cedo API", version="1.0.0", docs_path=None)
+    app = RequestLoggingApp("cedo", title="Cedo API", version="1.0.0", docs_path=None)
     app.json = OrjsonProvider(app)
     app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
@@ -99,10 +103,13 @@ def create_app(
     )
 
     init_database(app, settings)
+    init_redis(app, settings)
     init_mail(app, settings)
     init_error_responses(app)
     init_openapi(app)
     init_events(app, settings, socket_options or {})
+    token_auth.verify_token(authenticate_request)
+    app.before_request(_refuse_oversized_chunked_json)
     app.after_request(_add_server_time)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -125,6 +132,13 @@ def create_production_app() -> APIFlask:
         payment_gateway=settings.payment_gateway() if settings.payment_gateway else None,
         clock=read_system_clock,
     )
+
+
+def _refuse_oversized_chunked_json() -> None:
+    """Werkzeug truncates a body of unstated length at the limit, and raises on the next read."""
+    if request.content_length is None and request.is_json:
+        request.get_data()
+        request.stream.read(1)
 
 
 def _add_server_time(response: Response) -> Response:

@@ -14,6 +14,9 @@ from cedo.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MS = 10_000
+# A connection whose other end has vanished is closed after about this time.
+DEAD_PEER_TIMEOUT_MS = 15_000
+KEEPALIVE_SECONDS = 5
 AUTOCOMMIT_BIND = "autocommit"
 
 logger = logging.getLogger(__name__)
@@ -55,6 +58,16 @@ def parse_database_url(database_url: str) -> sa.URL:
 
 
 def init_database(app: Flask, settings: Settings) -> None:
+    # PostgreSQL also probes the connection, so that a vanished host's row locks are released.
+    session_settings = {
+        "timezone": "UTC",
+        "statement_timeout": STATEMENT_TIMEOUT_MS,
+        "tcp_keepalives_idle": KEEPALIVE_SECONDS,
+        "tcp_keepalives_interval": KEEPALIVE_SECONDS,
+        "tcp_user_timeout": DEAD_PEER_TIMEOUT_MS,
+    }
+    # No pool_pre_ping, which costs every request a round trip: after a restart of PostgreSQL, the
+    # first failure replaces all of a pool's connections.
     engine_options = {
         "url": parse_database_url(settings.database_url),
         "pool_size": settings.database_pool_size,
@@ -64,7 +77,10 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c timezone=UTC -c statement_timeout={STATEMENT_TIMEOUT_MS}",
+            "keepalives_idle": KEEPALIVE_SECONDS,
+            "keepalives_interval": KEEPALIVE_SECONDS,
+            "tcp_user_timeout": DEAD_PEER_TIMEOUT_MS,
+            "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
         },
     }
     app.config["SQLALCHEMY_BINDS"] = {

@@ -1,5 +1,6 @@
 """Socket.IO events, which reach the clients of every server process through Redis."""
 
+import logging
 from collections.abc import Mapping
 from functools import partial
 from typing import Any
@@ -7,31 +8,39 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from socketio import RedisManager
 
 from cedo.core.database import run_after_commit
+from cedo.core.event_channel import EventChannel
 from cedo.core.settings import Settings
 
 MAX_CLIENT_MESSAGE_BYTES = 4096
-REDIS_CONNECT_TIMEOUT_SECONDS = 1
 
+logger = logging.getLogger(__name__)
+library_logger = logging.getLogger("socketio")
+library_logger.setLevel(logging.ERROR)
 socket_server = SocketIO()
 
 
 def init_events(app: Flask, settings: Settings, socket_options: Mapping[str, Any]) -> None:
-    redis_manager = RedisManager(
-        settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:events",
-        redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
-    )
+    channel = EventChannel(app.extensions["redis"], f"{settings.redis_key_prefix}:events")
     default_options: dict[str, Any] = {
-        "client_manager": redis_manager,
+        "client_manager": channel,
         "async_mode": "gevent",
         # Without long polling, a load balancer needs no sticky sessions.
         "transports": ["websocket"],
         "max_http_buffer_size": MAX_CLIENT_MESSAGE_BYTES,
+        # Without a logger of ours, each library adds a handler that bypasses the log's format.
+        "logger": library_logger,
+        "engineio_logger": library_logger,
     }
     socket_server.init_app(app, **{**default_options, **socket_options})
+    socket_server.on_error_default(_handle_socket_error)
+
+
+def _handle_socket_error(error: BaseException) -> bool:
+    """Log the exception of a handler, and return False, which refuses a pending connection."""
+    logger.error("A socket handler failed", exc_info=error)
+    return False
 
 
 def get_user_room(user_id: UUID) -> str:

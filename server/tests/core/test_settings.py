@@ -1,19 +1,48 @@
 import os
+import re
+import subprocess
+import sys
 
 import pytest
 
 from cedo.core.settings import load_settings
+from dev.services import SERVER_DIRECTORY
 
 
-def test_missing_settings_stop_the_start_with_their_names(monkeypatch):
-    monkeypatch.setattr(os, "environ", {})
+def test_missing_settings_stop_gunicorn_with_their_names():
+    result = subprocess.run(
+        [sys.executable, "-m", "gunicorn", "--bind=127.0.0.1:0"],
+        cwd=SERVER_DIRECTORY,
+        env={"PATH": os.environ["PATH"]},
+        capture_output=True,
+        text=True,
+        timeout=120,
+    )
 
-    with pytest.raises(SystemExit, match=r"DATABASE_URL .* REDIS_URL .* SECRET_KEY "):
+    assert result.returncode == 3
+    assert re.search(r"DATABASE_URL .* REDIS_URL .* SECRET_KEY ", result.stderr)
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected_problem"),
+    [
+        ("SECRET_KEY", "short", "SECRET_KEY (Value should have at least 32"),
+        ("PUBLIC_URL", "cedo.example.com", "PUBLIC_URL (String should match"),
+        (
+            "DATABASE_URL",
+            "mysql://cedo:password@database/cedo",
+            "DATABASE_URL (String should match",
+        ),
+    ],
+)
+def test_invalid_setting_is_named_without_its_value(
+    monkeypatch, capsys, name, value, expected_problem
+):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit):
         load_settings()
 
-
-def test_short_secret_key_is_refused(monkeypatch):
-    monkeypatch.setenv("SECRET_KEY", "short")
-
-    with pytest.raises(SystemExit, match=r"SECRET_KEY \([^)]*at least 32"):
-        load_settings()
+    message = capsys.readouterr().err
+    assert expected_problem in message
+    assert value not in message
