@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from apiflask import APIBlueprint
 from flask import Blueprint, Response, make_response, render_template, request
 from werkzeug.exceptions import HTTPException, InternalServerError, NotFound
 
@@ -47,7 +48,9 @@ ERROR_CLASS_BY_STATUS: dict[int | None, type[ApiError]] = {
 
 def create_page_blueprint(name: str, import_name: str, **options: Any) -> Blueprint:
     """Return a blueprint for HTML pages, whose templates are in its package's `templates/`."""
-    blueprint = Blueprint(name, import_name, template_folder="templates", **options)
+    blueprint = APIBlueprint(
+        name, import_name, enable_openapi=False, template_folder="templates", **options
+    )
     blueprint.after_request(remember_page_locale)
     blueprint.after_request(_add_security_headers)
     blueprint.register_error_handler(ApiError, _render_error_page)

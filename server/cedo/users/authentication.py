@@ -7,11 +7,12 @@ from apiflask import HTTPTokenAuth
 from cedo.core.database import db
 from cedo.core.errors import UnauthorizedError
 from cedo.users.models import User
+from cedo.users.request_limit import authenticate_request
 from cedo.users.service import lock_users
-from cedo.users.tokens import Caller, authenticate_token
+from cedo.users.tokens import Caller
 
 token_auth = HTTPTokenAuth()
-token_auth.verify_token(authenticate_token)
+token_auth.verify_token(authenticate_request)
 
 
 def get_caller() -> Caller:

@@ -169,6 +169,9 @@ def upgrade() -> None:
         ["backup_push_at"],
         postgresql_where="backup_push_at IS NOT NULL",
     )
+    op.create_index(
+        "ix_stays_open_user_id", "stays", ["user_id"], postgresql_where="ended_at IS NULL"
+    )
     op.create_index("ix_stays_car_id_start_at", "stays", ["car_id", "start_at"])
     op.create_index(
         "ix_stays_retention", "stays", ["start_at"], postgresql_where="NOT retention_applied"
