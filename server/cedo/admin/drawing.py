@@ -21,7 +21,8 @@ MIN_SPAN_METERS = 500
 TOLERANCE_PIXELS = 0.4
 MAX_SCALE_BAR_PIXELS = 160
 MAX_LABELLED_SHAPE_COUNT = 60
-LABEL_CHARACTER_PIXELS = 7
+LABEL_CHARACTER_PIXELS = 8
+LABEL_HEIGHT_PIXELS = 12
 # The style sheet has this many colours. Further categories share a neutral one.
 COLOUR_COUNT = 6
 
@@ -45,6 +46,16 @@ class Label(NamedTuple):
     text: str
     x: int
     y: int
+
+    @property
+    def width(self) -> int:
+        return len(self.text) * LABEL_CHARACTER_PIXELS
+
+    def overlaps(self, other: "Label") -> bool:
+        return (
+            abs(self.x - other.x) < (self.width + other.width) / 2
+            and abs(self.y - other.y) < LABEL_HEIGHT_PIXELS
+        )
 
 
 @dataclass(frozen=True)
@@ -92,7 +103,7 @@ def draw_shapes(shapes: Sequence[Shape]) -> Drawing | None:
             )
             for shape, geometry in pairs
         ],
-        labels=_place_labels(pairs) if len(pairs) <= MAX_LABELLED_SHAPE_COUNT else [],
+        labels=_build_labels(pairs) if len(pairs) <= MAX_LABELLED_SHAPE_COUNT else [],
         categories=categories,
         center=center,
         center_address=find_address(center),
@@ -112,15 +123,16 @@ def _build_path_data(geometry: BaseGeometry) -> str:
     )
 
 
-def _place_labels(pairs: Sequence[tuple[Shape, BaseGeometry]]) -> list[Label]:
-    """Label each polygon that is wide enough for its text."""
-    labels = []
+def _build_labels(pairs: Sequence[tuple[Shape, BaseGeometry]]) -> list[Label]:
+    """Label each polygon that is wide enough for its text, unless another label is there."""
+    labels: list[Label] = []
     for shape, geometry in pairs:
         text = shape.label or shape.name
         min_x, _, max_x, _ = geometry.bounds
-        if len(text) * LABEL_CHARACTER_PIXELS < max_x - min_x:
-            anchor = geometry.representative_point()
-            labels.append(Label(text, round(anchor.x), round(anchor.y)))
+        anchor = geometry.representative_point()
+        label = Label(text, round(anchor.x), round(anchor.y))
+        if label.width < max_x - min_x and not any(map(label.overlaps, labels)):
+            labels.append(label)
     return labels
 
 

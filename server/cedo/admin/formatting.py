@@ -3,6 +3,8 @@
 from collections.abc import Callable
 from datetime import date, datetime
 
+from jinja2 import pass_context
+
 from cedo.admin.labels import LABELS
 from cedo.core.clock import LOCAL_TIME_ZONE, get_today
 from cedo.core.locales import Locale
@@ -64,12 +66,20 @@ def format_field_value(value: object, field_name: str) -> str:
     return format_label(str(value)) if field_name in ENUM_FIELD_NAMES else str(value)
 
 
-TEMPLATE_FILTERS: list[Callable[..., str]] = [
-    format_label,
-    format_count,
-    format_euros,
-    format_short_date,
-    format_short_time,
-    format_weekdays,
-    format_field_value,
-]
+def _prevent_constant_folding(function: Callable[..., str]) -> Callable[..., str]:
+    """Jinja would otherwise apply the filter to a literal once, in the first request's language."""
+    return pass_context(lambda _context, *arguments: function(*arguments))
+
+
+TEMPLATE_FILTERS = {
+    function.__name__: _prevent_constant_folding(function)
+    for function in (
+        format_label,
+        format_count,
+        format_euros,
+        format_short_date,
+        format_short_time,
+        format_weekdays,
+        format_field_value,
+    )
+}

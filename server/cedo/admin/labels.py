@@ -3,7 +3,7 @@
 from cedo.core.locales import LocalizedText
 
 TAB_LABELS = {
-    "all": LocalizedText(en="All", it="Tutti"),
+    "all": LocalizedText(en="All", it="Tutto"),
     "active": LocalizedText(en="Active", it="Attive"),
     "deactivated": LocalizedText(en="Deactivated", it="Disattivate"),
     "available": LocalizedText(en="In the store", it="Nello store"),

@@ -84,8 +84,8 @@ def provide_template_values() -> dict[str, object]:
 # Imported macros see only globals and filters.
 for template_function in (build_list_url, get_search_text, generate_csrf):
     blueprint.add_app_template_global(template_function)
-for template_filter in TEMPLATE_FILTERS:
-    blueprint.add_app_template_filter(template_filter)
+for filter_name, template_filter in TEMPLATE_FILTERS.items():
+    blueprint.add_app_template_filter(template_filter, filter_name)
 
 
 @blueprint.errorhandler(ApiError)

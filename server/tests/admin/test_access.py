@@ -2,7 +2,9 @@ import re
 from uuid import uuid4
 
 import pytest
+from flask import Flask
 
+from cedo.admin.routes import blueprint
 from tests.support.console import STAFF_EMAIL, get_last_audit_entry, read_code, read_text
 from tests.support.sign_in import get_wrong_code, request_code
 
@@ -114,6 +116,15 @@ def test_cookie_is_hidden_from_scripts_and_other_sites(staff):
     cookie = staff.get_cookie("cedo_console", path="/admin")
 
     assert (cookie.http_only, cookie.same_site) == (True, "Lax")
+
+
+def test_cookie_is_secure_on_an_https_server(settings):
+    app = Flask(__name__)
+    app.extensions["settings"] = settings.model_copy(update={"public_url": "https://cedo.example"})
+
+    app.register_blueprint(blueprint)
+
+    assert app.config["SESSION_COOKIE_SECURE"] is True
 
 
 def test_pages_have_a_strict_content_security_policy(staff):

@@ -3,7 +3,6 @@ import sqlalchemy as sa
 
 from cedo.abuse.models import AbuseFlag
 from cedo.core.database import db
-from cedo.users.models import User
 from tests.support.clients import read_error
 from tests.support.console import read_text
 from tests.support.coupons import add_coupon, grant_credits, post_redemption
@@ -108,7 +107,7 @@ def test_audit_log_keeps_nothing_of_a_deleted_driver(staff, driver, flag, path):
     staff.post_action(f"{path}/suspend")
     staff.post_action(f"/admin/flags/{flag.id}/resolve")
 
-    db.session.execute(sa.delete(User).filter_by(id=driver.id))
+    driver.delete("/me")
 
     log = " ".join(db.session.scalars(sa.text("SELECT audit_entries::text FROM audit_entries")))
     identifiers = [str(driver.id), driver.email, driver.invite_code]

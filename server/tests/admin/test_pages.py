@@ -5,7 +5,10 @@ import pytest
 from cedo.abuse.models import FlagKind
 from cedo.admin.labels import LABELS
 from cedo.admin.models import AuditAction
+from cedo.coupons.businesses import BusinessFields
+from cedo.coupons.coupons import CouponFields
 from cedo.credits.models import CreditReason
+from cedo.payments.zones import TariffSettings
 from tests.support.console import read_text
 from tests.support.console_rows import PLATE, add_console_rows
 from tests.support.coupons import add_business
@@ -36,6 +39,12 @@ def test_markup_in_names_stays_text(staff, language):
     assert {page.status_code for page in pages.values()} == {200}
     assert [path for path, page in pages.items() if "<b>" in page.text] == []
     assert MARKUP in read_text(pages["/admin/businesses"])
+
+
+def test_labels_follow_the_language_of_each_request(staff):
+    pages = [read_text(staff.get(f"/admin/businesses/new?lang={name}")) for name in ("en", "it")]
+
+    assert ("Category" in pages[0], "Categoria" in pages[1]) == (True, True)
 
 
 def test_no_page_shows_a_plate_or_an_address_of_a_driver(staff):
@@ -74,6 +83,11 @@ def test_invalid_parameter_shows_the_first_page(staff, query):
 @pytest.mark.parametrize("path", ["cities/a%00", "businesses/00000000-0000-0000-0000-000000000000"])
 def test_unknown_row_is_not_found(staff, path):
     assert staff.get(f"/admin/{path}").status_code == 404
+
+
+@pytest.mark.parametrize("fields_class", [BusinessFields, CouponFields, TariffSettings])
+def test_every_audited_field_has_a_label(fields_class):
+    assert [name for name in fields_class.__annotations__ if name not in LABELS] == []
 
 
 @pytest.mark.parametrize("enum_class", [AuditAction, CreditReason, FlagKind])

@@ -1,6 +1,6 @@
 from flask_wtf.file import FileField
 from werkzeug.utils import secure_filename
-from wtforms import BooleanField, IntegerField, RadioField
+from wtforms import BooleanField, IntegerField, RadioField, SelectChoice
 from wtforms.validators import DataRequired, InputRequired, Length, ValidationError
 from wtforms.widgets import HiddenInput
 
@@ -18,11 +18,11 @@ MAX_DECLINE_REASON_LENGTH = 500
 
 class BusinessForm(PageForm):
     name = LineField(validators=[DataRequired(), Length(max=MAX_NAME_LENGTH)])
-    category = RadioField(choices=list(BusinessCategory))
+    category = RadioField(choices=[SelectChoice(category) for category in BusinessCategory])
     address = LineField(validators=[DataRequired(), Length(max=MAX_ADDRESS_LENGTH)])
     coordinates = PositionField(validators=[DataRequired()])
     contact_email = EmailAddressField(validators=[DataRequired()])
-    locale = RadioField(choices=list(Locale), default=Locale.IT)
+    locale = RadioField(choices=[SelectChoice(locale) for locale in Locale], default=Locale.IT)
     image = FileField()
 
     jpeg_content: bytes | None = None

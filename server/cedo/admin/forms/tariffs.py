@@ -3,7 +3,7 @@ from contextlib import suppress
 from datetime import date
 from typing import Any
 
-from wtforms import BooleanField, HiddenField, IntegerField, SelectMultipleField
+from wtforms import BooleanField, HiddenField, IntegerField, SelectChoice, SelectMultipleField
 from wtforms.validators import NumberRange, Optional, ValidationError
 
 from cedo.admin.formatting import format_euros
@@ -60,7 +60,9 @@ class TariffForm(PageForm):
 class TariffEditForm(TariffForm):
     # Identifies the tariffs that the form showed, so that a concurrent edit is noticed.
     fingerprint = HiddenField()
-    kept_names = SelectMultipleField(choices=[*zones.TariffSettings.model_fields])
+    kept_names = SelectMultipleField(
+        choices=[SelectChoice(name) for name in zones.TariffSettings.model_fields]
+    )
 
     def validate_rate_per_hour_cents(self, field: EurosField) -> None:
         if field.name not in (self.kept_names.data or []):

@@ -1,5 +1,5 @@
 from flask_wtf.file import FileField, FileRequired
-from wtforms import BooleanField, SelectField
+from wtforms import BooleanField, SelectChoice, SelectField
 from wtforms.validators import DataRequired, Length
 
 from cedo.admin.forms.tariffs import TariffForm
@@ -25,7 +25,7 @@ class ZoneUploadForm(UploadForm, TariffForm):
 
 
 class ReadOptionsForm(PageForm):
-    encoding = SelectField(choices=ENCODINGS, default="UTF-8")
+    encoding = SelectField(choices=[SelectChoice(name) for name in ENCODINGS], default="UTF-8")
     crs = LineField(validators=[LIMIT_LENGTH])
     name_field = LineField(validators=[LIMIT_LENGTH])
     # The column of a payment zone's code, a car park's capacity or a restricted zone's type.

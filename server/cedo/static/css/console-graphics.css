@@ -57,6 +57,7 @@
 
 .chart-maximum {
   min-height: 1lh;
+  text-align: right;
 }
 
 .chart svg {

@@ -77,6 +77,8 @@
 }
 
 .table-card {
+  /* Paging and searching jump to the rows, and this keeps the search box in view. */
+  scroll-margin-top: 280px;
   padding: 0;
   overflow: hidden;
 }
@@ -137,6 +139,14 @@
   min-width: 150px;
 }
 
+.table-scroll td:has(.row-link + .detail) {
+  width: 40%;
+}
+
+.row-link + .detail {
+  min-width: 190px;
+}
+
 .table-scroll strong {
   font-weight: 600;
 }
@@ -145,6 +155,10 @@
   font-variant-numeric: tabular-nums;
   text-align: right;
   white-space: nowrap;
+}
+
+.table-scroll .number + :not(.number) {
+  padding-left: 32px;
 }
 
 .single-line {

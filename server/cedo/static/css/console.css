@@ -33,9 +33,9 @@ body.console {
 
 .console-frame {
   display: grid;
-  grid-template-columns: 224px minmax(0, 1fr);
+  grid-template-columns: 248px minmax(0, 1fr);
   align-items: start;
-  gap: 32px;
+  gap: 28px;
 }
 
 .console-navigation {
@@ -79,6 +79,7 @@ body.console {
 }
 
 .count {
+  flex: none;
   min-width: 24px;
   margin-left: auto;
   padding: 2px 7px;

@@ -39,6 +39,6 @@ for (const form of document.querySelectorAll('form[method="post"]')) {
 }
 
 // On a narrow screen the navigation scrolls sideways.
-document
-  .querySelector('.console-navigation [aria-current="page"]')
-  ?.scrollIntoView({ block: 'nearest', inline: 'center' });
+for (const link of document.querySelectorAll('.console-navigation [aria-current="page"]')) {
+  link.parentElement.scrollLeft = link.offsetLeft - (window.innerWidth - link.offsetWidth) / 2;
+}

@@ -6,7 +6,7 @@
 {% block title %}{{ translate(en="Audit log", it="Registro") }}{% endblock %}
 {% block subtitle %}{{ translate(en="Every sign-in and every change made here, newest first.", it="Tutti gli accessi e le modifiche fatte qui, dai più recenti.") }}{% endblock %}
 {% block page %}
-  {{ render_toolbar(translate(en="Staff e-mail, name or invitation code", it="E-mail, nome o codice invito")) }}
+  {{ render_toolbar(translate(en="Staff, name or driver", it="Staff, nome o utente")) }}
   {% set headings = [translate(en="When", it="Quando"), translate(en="Action", it="Azione"), translate(en="Changes", it="Modifiche"), translate(en="By", it="Di")] %}
   {% set empty_state = ("history", translate(en="Nothing yet", it="Ancora niente"), translate(en="Changes appear here as staff make them.", it="Le modifiche dello staff compariranno qui.")) %}
   {% call(entry) render_table(page, headings, empty_state) %}
@@ -30,6 +30,6 @@
         </p>
       {% endfor %}
     </td>
-    <td class="detail">{{ entry.staff_email or translate(en="Command line", it="Riga di comando") }}</td>
+    <td class="detail single-line">{{ entry.staff_email or translate(en="Command line", it="Riga di comando") }}</td>
   {% endcall %}
 {% endblock %}

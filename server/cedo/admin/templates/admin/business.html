@@ -41,7 +41,7 @@
       {% else %}
         <p class="secondary">
           {% if business.counter_link_issued_at %}
-            {{ translate(en="Issued on {time}. Whoever has it can check this business’s codes and mark them as used.", it="Creato il {time}. Chi lo ha può controllare i codici di questa attività e segnarli come usati.", time=business.counter_link_issued_at | format_date_time) }}
+            {{ translate(en="Issued on {time}. Whoever has it can check this business’s codes and mark them as used.", it="Creato in data {time}. Chi lo ha può controllare i codici di questa attività e segnarli come usati.", time=business.counter_link_issued_at | format_date_time) }}
           {% else %}
             {{ translate(en="There is none, so the business can’t check drivers’ codes.", it="Non esiste, quindi l’attività non può controllare i codici dei clienti.") }}
           {% endif %}

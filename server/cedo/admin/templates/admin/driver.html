@@ -32,11 +32,11 @@
           <div class="toolbar">
             <h2 id="flag-{{ flag.id }}">{{ flag.kind | format_label }}</h2>
             {% if flag.state == "open" %}
-              {{ render_badge("warning", translate(en="Open since {time}", it="Aperta dal {time}", time=flag.created_at | format_short_time)) }}
+              {{ render_badge("warning", translate(en="Open since {time}", it="Aperta: {time}", time=flag.created_at | format_short_time)) }}
             {% elif flag.state == "dismissed" %}
-              {{ render_badge("neutral", translate(en="Dismissed on {time}", it="Archiviata il {time}", time=flag.reviewed_at | format_short_time)) }}
+              {{ render_badge("neutral", translate(en="Dismissed on {time}", it="Archiviata: {time}", time=flag.reviewed_at | format_short_time)) }}
             {% else %}
-              {{ render_badge("success", translate(en="Resolved on {time}", it="Risolta il {time}", time=flag.reviewed_at | format_short_time)) }}
+              {{ render_badge("success", translate(en="Resolved on {time}", it="Risolta: {time}", time=flag.reviewed_at | format_short_time)) }}
             {% endif %}
           </div>
           <div>

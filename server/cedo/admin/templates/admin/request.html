@@ -13,7 +13,7 @@
     "accepted": render_badge("success", translate(en="Accepted", it="Accettata")),
     "declined": render_badge("neutral", translate(en="Declined", it="Rifiutata")),
   }[coupon_request.state] }}
-  {{ translate(en="Received on {time}", it="Ricevuta il {time}", time=coupon_request.created_at | format_date_time) }}
+  {{ translate(en="Received on {time}", it="Ricevuta: {time}", time=coupon_request.created_at | format_date_time) }}
 {% endblock %}
 {% block actions %}
   {% if coupon_request.state == "pending" %}

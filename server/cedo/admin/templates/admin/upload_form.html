@@ -6,7 +6,11 @@
 {% set section = "cities" if is_payment_zones else "map_data" %}
 {% set parent_link = (url_for("admin.cities.list_cities"), translate(en="Payment cities", it="Città")) if is_payment_zones else (url_for("admin.map_data.list_data_sets"), translate(en="Map data", it="Dati della mappa")) %}
 
-{% block title %}{{ translate(en="Upload: {kind}", it="Carica: {kind}", kind=kind | format_label) }}{% endblock %}
+{% block title %}{{ {
+  "payment-zones": translate(en="Upload payment zones", it="Carica le zone a pagamento"),
+  "car-parks": translate(en="Upload car parks", it="Carica i parcheggi"),
+  "restricted-zones": translate(en="Upload restricted zones", it="Carica le ZTL"),
+}[kind] }}{% endblock %}
 {% block subtitle %}{{ translate(en="You’ll see the file drawn before anything changes.", it="Vedrai il file disegnato prima che cambi qualcosa.") }}{% endblock %}
 {% block page %}
   <form class="stack form-page" method="post" enctype="multipart/form-data">

@@ -18,7 +18,7 @@
   {{ render_choices(form.category, "category" | format_label, categories) }}
   <div class="columns">
     {{ render_named_field(form.address, translate(en="With the number and the city.", it="Con numero civico e città.")) }}
-    {{ render_named_field(form.coordinates, translate(en="Paste the coordinates, or a map’s link that holds them.", it="Incolla le coordinate, o il link di una mappa che le contiene."), placeholder="45.4770, 9.2085") }}
+    {{ render_named_field(form.coordinates, translate(en="Paste coordinates such as 45.4770, 9.2085, or a map’s link that holds them.", it="Incolla coordinate come 45.4770, 9.2085, o il link di una mappa che le contiene.")) }}
     {{ render_named_field(form.contact_email, translate(en="Receives the counter link. Drivers don’t see it.", it="Riceve il link per la cassa. Gli utenti non la vedono.")) }}
     {{ render_choices(form.locale, "locale" | format_label, [("it", "it" | format_label, None), ("en", "en" | format_label, None)]) }}
   </div>

@@ -2,7 +2,7 @@
 {% macro render_bar_chart(days, counts, label) %}
   {% set maximum = counts | max %}
   <figure class="chart">
-    <p class="chart-maximum" aria-hidden="true">{{ maximum | format_count if maximum }}</p>
+    <p class="chart-maximum" aria-hidden="true">{{ "max " ~ maximum | format_count if maximum }}</p>
     <svg role="img" aria-label="{{ label }}">
       {% for count in counts %}
         {% set step = 100 / loop.length %}

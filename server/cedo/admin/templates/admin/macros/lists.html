@@ -11,7 +11,7 @@
         {% endfor %}
       </nav>
     {% endif %}
-    <form class="search" role="search">
+    <form class="search" role="search" action="#rows">
       {% if tab %}<input type="hidden" name="tab" value="{{ tab }}" />{% endif %}
       <input type="search" name="q" value="{{ get_search_text() }}" placeholder="{{ search_label }}" aria-label="{{ search_label }}" />
       <button aria-label="{{ translate(en='Search', it='Cerca') }}">{{ render_icon("search") }}</button>
@@ -22,7 +22,7 @@
 {#- A page of rows. The `call` block renders the cells of one row.
     A heading is a text or a (text, class) pair, and `empty_state` is (icon, heading, message). -#}
 {% macro render_table(page, headings, empty_state, empty_action="") %}
-  <section class="card table-card">
+  <section id="rows" class="card table-card">
     {% if page.items %}
       <div class="table-scroll">
         <table>
@@ -58,17 +58,17 @@
     {% if page.pages > 1 %}
       <nav aria-label="{{ translate(en='Pages', it='Pagine') }}">
         {% if page.has_prev %}
-          <a href="{{ build_list_url(page=page.prev_num) }}" aria-label="{{ translate(en='Previous page', it='Pagina precedente') }}">{{ render_icon("chevron-left") }}</a>
+          <a href="{{ build_list_url(page=page.prev_num) }}#rows" aria-label="{{ translate(en='Previous page', it='Pagina precedente') }}">{{ render_icon("chevron-left") }}</a>
         {% endif %}
         {% for number in page.iter_pages(left_edge=1, left_current=1, right_current=2, right_edge=1) %}
           {% if number %}
-            <a href="{{ build_list_url(page=number) }}" aria-current="{{ 'page' if number == page.page else 'false' }}">{{ number }}</a>
+            <a href="{{ build_list_url(page=number) }}#rows" aria-current="{{ 'page' if number == page.page else 'false' }}">{{ number }}</a>
           {% else %}
             <span class="secondary">…</span>
           {% endif %}
         {% endfor %}
         {% if page.has_next %}
-          <a href="{{ build_list_url(page=page.next_num) }}" aria-label="{{ translate(en='Next page', it='Pagina successiva') }}">{{ render_icon("chevron-right") }}</a>
+          <a href="{{ build_list_url(page=page.next_num) }}#rows" aria-label="{{ translate(en='Next page', it='Pagina successiva') }}">{{ render_icon("chevron-right") }}</a>
         {% endif %}
       </nav>
     {% endif %}
