@@ -40,7 +40,8 @@ def remember_page_locale(response: Response) -> Response:
 
 def build_language_url(locale: str) -> str:
     """Return the relative URL of the current page in `locale`."""
-    return f"?{urlencode({**request.args.to_dict(), LANGUAGE_PARAMETER: locale})}"
+    parameters = {**request.args.to_dict(flat=False), LANGUAGE_PARAMETER: [locale]}
+    return f"?{urlencode(parameters, doseq=True)}"
 
 
 def translate_text(*, en: str, it: str, **values: object) -> str:

@@ -29,3 +29,7 @@ def test_unexpected_exception_gives_an_error_page(app, client, monkeypatch):
     response = client.get("/")
 
     assert (response.status_code, response.mimetype) == (500, "text/html")
+
+
+def test_language_link_keeps_repeated_parameters(client):
+    assert 'href="?zone=a&amp;zone=b&amp;lang=it"' in client.get("/?zone=a&zone=b").text
