@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { createRedemption, getRedemptions } from '../api/coupons';
 import { useApi } from '../context/ApiContext';
-import { PERSISTED_QUERY } from '../offline/queryClient';
+import { DURABLE_QUERY } from '../offline/queryClient';
 import { ACCOUNT_QUERY_KEY } from './useAccount';
 import { OFFERS_QUERY_KEY } from './useCoupons';
 import { upsertPagedItem, usePagedQuery } from './usePagedQuery';
@@ -15,7 +15,7 @@ const REDEMPTIONS_QUERY_KEY = ['redemptions'];
 /** Newest first, and stored on the phone so that codes are readable offline. */
 export function useRedemptions() {
   const api = useApi();
-  return usePagedQuery(REDEMPTIONS_QUERY_KEY, (page) => getRedemptions(api, page), PERSISTED_QUERY);
+  return usePagedQuery(REDEMPTIONS_QUERY_KEY, (page) => getRedemptions(api, page), DURABLE_QUERY);
 }
 
 /** Keeps the stored redemptions current, even if the store is never opened. Call it once. */
