@@ -126,7 +126,6 @@ def _read_code(feature: Feature) -> str | None:
 
 def _merge_features(key: str, features: list[Feature]) -> ZoneShape:
     first = features[0]
-    code = first.attributes["code"]
     for feature in features:
         # Merging them would bill two zones at one tariff.
         if feature.name.casefold() != first.name.casefold():
