@@ -9,7 +9,6 @@ import { PARKING_QUERY_KEY, useParking } from './useParking';
 import { useSocketEvent } from './useSocket';
 
 const PENDING_CHARGE_POLL_INTERVAL_MS = 10_000;
-const NO_SESSIONS = [];
 
 const SESSIONS_QUERY_KEY = ['paymentSessions'];
 const RECEIPTS_QUERY_KEY = [...SESSIONS_QUERY_KEY, 'receipts'];
@@ -63,13 +62,18 @@ export function useReceipts() {
   return usePagedQuery(RECEIPTS_QUERY_KEY, fetchPage, PERSISTED_QUERY);
 }
 
-/** The sessions whose charge was declined, including those of ended and deleted stays. */
-export function useFailedSessions() {
+/** A session whose charge was declined: of `stayId`, or else of any stay, deleted ones included. */
+export function useFailedSession(stayId) {
   const api = useApi();
+  const { stays } = useParking();
   const { data } = useQuery({
     queryKey: FAILED_SESSIONS_QUERY_KEY,
     queryFn: () => getPaymentSessions(api, { state: 'failed' }),
     ...PERSISTED_QUERY,
   });
-  return data?.items ?? NO_SESSIONS;
+  // Either source may be the first to learn of a failure.
+  const stayPayments = stays.map(({ payment }) => payment);
+  return [...(data?.items ?? []), ...stayPayments].find(
+    (session) => session?.state === 'failed' && (!stayId || session.stayId === stayId),
+  );
 }

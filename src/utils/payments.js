@@ -31,6 +31,11 @@ export function hasUnpaidTime({ payment, plannedEndAt }) {
   return Boolean(payment) && Date.parse(payment.paidUntil) < Date.parse(plannedEndAt);
 }
 
+/** A session keeps the plate of its start, so correcting the car's plate leaves the car unpaid. */
+export function isPayingForOtherPlate({ payment, car }) {
+  return payment?.state === 'running' && Boolean(car) && car.plate !== payment.plate;
+}
+
 export function isMaxStayReached({ paidUntil, maxPaidUntil }, now) {
   return Boolean(maxPaidUntil) && Math.max(Date.parse(paidUntil), now) >= Date.parse(maxPaidUntil);
 }

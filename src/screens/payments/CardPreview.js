@@ -29,7 +29,7 @@ export default function CardPreview({ control }) {
           {getCardBrand(number)}
         </Text>
       </View>
-      <Text variant="title" size={20} style={styles.number} {...textProps}>
+      <Text variant="title" size={18} adjustsFontSizeToFit style={styles.number} {...textProps}>
         {number || NUMBER_PLACEHOLDER}
       </Text>
       <Text variant="captionStrong" {...textProps}>
@@ -42,5 +42,5 @@ export default function CardPreview({ control }) {
 const styles = StyleSheet.create({
   card: { height: 150, justifyContent: 'space-between', padding: 20, borderRadius: radii.card },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  number: { letterSpacing: 1, fontVariant: ['tabular-nums'] },
+  number: { letterSpacing: 0.3, fontVariant: ['tabular-nums'] },
 });

@@ -30,7 +30,7 @@ export default function PaymentScreen({ route }) {
       {status === 'running' ? (
         <RunningPayment session={session} now={now} isStale={Boolean(error)} onRefresh={refetch} />
       ) : (
-        <Receipt session={session} status={status} />
+        <Receipt session={session} status={status} now={now} />
       )}
     </>
   );

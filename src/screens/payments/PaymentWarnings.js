@@ -5,12 +5,12 @@ import { Banner } from '../../components';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useNow } from '../../hooks/useNow';
 import { usePaymentChoices } from '../../hooks/usePaymentChoices';
-import { useFailedSessions } from '../../hooks/usePaymentSessions';
+import { useFailedSession } from '../../hooks/usePaymentSessions';
 import { useOpenStays } from '../../hooks/useStays';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { PARKING_RECORD } from '../../offline/parkingRecord';
 import { formatMoney } from '../../utils/money';
-import { isSessionRunning } from '../../utils/payments';
+import { isPayingForOtherPlate, isSessionRunning } from '../../utils/payments';
 import { formatPlate } from '../../utils/plates';
 import { formatTimePhrase } from '../../utils/stays';
 import { MINUTE_MS } from '../../utils/time';
@@ -18,10 +18,11 @@ import UnpaidTimeBanner from './UnpaidTimeBanner';
 
 export function StayPaymentWarnings({ stay }) {
   const { needsWarning } = usePaymentChoices();
-  const failedSession = useFailedSessions().find(({ stayId }) => stayId === stay.id);
+  const failedSession = useFailedSession(stay.id);
   return (
     <>
       {failedSession && <FailedChargeBanner session={failedSession} />}
+      {isPayingForOtherPlate(stay) && <OtherPlateBanner session={stay.payment} />}
       {needsWarning(stay) && <UnpaidTimeBanner stay={stay} />}
     </>
   );
@@ -32,11 +33,13 @@ export function MapPaymentWarnings() {
   const isOnline = useIsOnline();
   const { stays } = useOpenStays();
   const { needsWarning } = usePaymentChoices();
-  const [failedSession] = useFailedSessions();
+  const failedSession = useFailedSession();
   const unpaidStay = stays.find(needsWarning);
+  const otherPlateStay = stays.find(isPayingForOtherPlate);
   return (
     <>
       {failedSession && <FailedChargeBanner session={failedSession} floating />}
+      {otherPlateStay && <OtherPlateBanner session={otherPlateStay.payment} floating />}
       {unpaidStay && <UnpaidTimeBanner stay={unpaidStay} floating />}
       {!isOnline && <UnsentStopBanner openStays={stays} />}
     </>
@@ -52,6 +55,21 @@ function FailedChargeBanner({ session, floating }) {
       title={t('payments.warnings.failedTitle', { amount: formatMoney(session.amountCents) })}
       message={t('payments.warnings.failed', { plate: formatPlate(session.plate) })}
       actionLabel={t('payments.warnings.pay')}
+      onAction={() => navigation.navigate('Payment', { sessionId: session.id })}
+      floating={floating}
+    />
+  );
+}
+
+function OtherPlateBanner({ session, floating }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      tone="danger"
+      title={t('payments.warnings.otherPlateTitle', { plate: formatPlate(session.plate) })}
+      message={t('payments.warnings.otherPlate')}
+      actionLabel={t('payments.warnings.open')}
       onAction={() => navigation.navigate('Payment', { sessionId: session.id })}
       floating={floating}
     />

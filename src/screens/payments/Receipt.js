@@ -6,12 +6,13 @@ import { Banner, Button, Card, StackScreen, Text } from '../../components';
 import { useDevice } from '../../context/DeviceContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { useStay } from '../../hooks/useStays';
 import { formatMoney } from '../../utils/money';
-import { formatReceiptText, getReceiptLines } from '../../utils/payments';
+import { formatReceiptText, getReceiptLines, isMaxStayReached } from '../../utils/payments';
 import SessionSummary from './SessionSummary';
 import { usePaymentCommands } from './usePaymentCommands';
 
-export default function Receipt({ session, status }) {
+export default function Receipt({ session, status, now }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   // A session that passed `paidUntil` while the phone was offline has no final amount yet.
@@ -20,7 +21,12 @@ export default function Receipt({ session, status }) {
   return (
     <StackScreen
       title={t('payments.receipt.title')}
-      footer={<ReceiptActions session={session} status={status} />}
+      footer={
+        <>
+          <RestartButton session={session} now={now} />
+          <ReceiptActions session={session} status={status} />
+        </>
+      }
     >
       {status === 'failed' && (
         <Banner
@@ -51,6 +57,28 @@ export default function Receipt({ session, status }) {
         {`${t('payments.receipt.reference')}\n${session.id}`}
       </Text>
     </StackScreen>
+  );
+}
+
+/** Shown while the car is still parked and this is the last payment for it. */
+function RestartButton({ session, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stay = useStay(session.stayId);
+  const canRestart =
+    stay?.payment?.id === session.id &&
+    session.state !== 'failed' &&
+    !stay.endedAt &&
+    Date.parse(stay.plannedEndAt) > now &&
+    !isMaxStayReached(session, now);
+  return (
+    canRestart && (
+      <Button
+        title={t('payments.receipt.restart')}
+        variant="outline"
+        onPress={() => navigation.replace('ConfirmPayment', { stayId: stay.id })}
+      />
+    )
   );
 }
 

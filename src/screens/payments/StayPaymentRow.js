@@ -8,7 +8,8 @@ import { usePaymentSession } from '../../hooks/usePaymentSessions';
 import { usePaymentZones } from '../../hooks/usePaymentZones';
 import { formatHourlyRate, formatMoney } from '../../utils/money';
 import { formatZoneOffer, getSessionStatus, getZoneLabel } from '../../utils/payments';
-import { formatTimePhrase, getStayPosition } from '../../utils/stays';
+import { getStayPosition } from '../../utils/stays';
+import { formatDayTime } from '../../utils/time';
 import OfflinePaymentRow from './OfflinePaymentRow';
 import SessionRefresher from './SessionRefresher';
 import { STATUS_INTERVAL_MS } from './sessionStatus';
@@ -65,8 +66,8 @@ function SessionRow({ stay, now }) {
       }
     : {
         tone: status === 'failed' ? 'danger' : 'neutral',
-        title: t('payments.stay.stopped', { at: formatTimePhrase('at', session.paidUntil, now) }),
-        subtitle: `${zone} · ${t(`payments.status.${status}`)}`,
+        title: t('payments.stay.stopped'),
+        subtitle: `${formatDayTime(session.paidUntil, now)} · ${t(`payments.status.${status}`)}`,
       };
 
   return (
