@@ -44,7 +44,7 @@ class Stay(Model):
         sa.Index(
             "uq_stays_open_car_id", "car_id", unique=True, postgresql_where="ended_at IS NULL"
         ),
-        sa.Index("ix_stays_open_user_id", "user_id", postgresql_where="ended_at IS NULL"),
+        sa.Index("ix_stays_open", "user_id", "start_at", "id", postgresql_where="ended_at IS NULL"),
         sa.Index(None, "car_id", "start_at"),
         sa.Index(None, "user_id", "start_at", "id"),
         sa.Index(None, "backup_push_at", postgresql_where="backup_push_at IS NOT NULL"),

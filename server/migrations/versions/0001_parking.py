@@ -170,7 +170,7 @@ def upgrade() -> None:
         postgresql_where="backup_push_at IS NOT NULL",
     )
     op.create_index(
-        "ix_stays_open_user_id", "stays", ["user_id"], postgresql_where="ended_at IS NULL"
+        "ix_stays_open", "stays", ["user_id", "start_at", "id"], postgresql_where="ended_at IS NULL"
     )
     op.create_index("ix_stays_car_id_start_at", "stays", ["car_id", "start_at"])
     op.create_index(
