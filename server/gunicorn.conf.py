@@ -1,5 +1,10 @@
 """Settings of the production HTTP server. WEB_CONCURRENCY sets the number of processes."""
 
+import gevent
+
+# A debugging aid that keeps the stack of each greenlet's creator: 4 KB for each open socket.
+gevent.config.track_greenlet_tree = False
+
 wsgi_app = "cedo.wsgi:app"
 # Do not add preload_app: psycopg must be imported after gevent's patching, or it blocks the worker.
 worker_class = "gevent"

@@ -42,8 +42,6 @@ from cedo.push.sender import PushSender, SocketPushSender
 from cedo.spaces import routes as space_routes
 from cedo.spaces import tasks as space_tasks
 from cedo.spaces.sockets import handle_watch_area
-from cedo.users.authentication import token_auth
-from cedo.users.request_limit import authenticate_request
 from cedo.users.sockets import handle_connect, handle_disconnect, limit_message_rate
 
 MAX_BODY_BYTES = 16 * 1024
@@ -108,7 +106,6 @@ def create_app(
     init_error_responses(app)
     init_openapi(app)
     init_events(app, settings, socket_options or {})
-    token_auth.verify_token(authenticate_request)
     app.before_request(_refuse_oversized_chunked_json)
     app.after_request(_add_server_time)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

@@ -29,6 +29,8 @@ def init_events(app: Flask, settings: Settings, socket_options: Mapping[str, Any
         # Without long polling, a load balancer needs no sticky sessions.
         "transports": ["websocket"],
         "max_http_buffer_size": MAX_CLIENT_MESSAGE_BYTES,
+        # No handler uses Flask's session, so each socket needs no copy of it.
+        "manage_session": False,
         # Without a logger of ours, each library adds a handler that bypasses the log's format.
         "logger": library_logger,
         "engineio_logger": library_logger,
