@@ -175,6 +175,8 @@ def _is_api_ready() -> bool:
 def _print_addresses() -> None:
     click.echo(
         f"API ready at {LOCAL_URL}, staff console at {LOCAL_URL}/admin\n"
+        f"Business form at {LOCAL_URL}/business, "
+        f"demo counter at {LOCAL_URL}/counter/lavaggio-demo\n"
         "Sign in with any address; its code is printed here. Test logins:\n"
         f"  {INVITER_EMAIL}  driver with the invitation code {INVITER_CODE}\n"
         f"  {SEEKER_EMAIL}  driver with {SEEKER_CREDITS} credits\n"
