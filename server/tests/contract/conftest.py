@@ -1,0 +1,1 @@
+from tests.support.full_account import *  # noqa: F403
