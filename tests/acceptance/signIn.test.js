@@ -1,31 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { press } from '../stays/appActions';
 import { renderApp } from '../support/renderApp';
-import { createAccount, getLatestCode } from '../support/server';
-
-async function pressButton({ user }, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function signIn(app, { email, inviteCode }) {
-  await app.user.paste(await screen.findByLabelText('E-mail address'), email);
-  if (inviteCode) {
-    await pressButton(app, 'I have an invitation code');
-    await app.user.paste(screen.getByLabelText('Invitation code'), inviteCode);
-  }
-  await pressButton(app, 'Send me a code');
-  const codeField = await screen.findByLabelText('Sign-in code');
-  await app.user.paste(codeField, await getLatestCode(email));
-}
+import { createAccount, START_POSITION } from '../support/server';
+import { signIn } from '../support/signIn';
 
 async function signOut(app) {
-  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await pressButton(app, 'Sign out');
-  await pressButton(app, 'Yes, sign out');
+  await press(app, 'Settings', 'tab');
+  await press(app, 'Sign out');
+  await press(app, 'Yes, sign out');
 }
 
 async function getBalance({ api }) {
@@ -51,7 +38,7 @@ test('acceptance check 6: an invitation code gives both users 5 credits, once', 
 
   expect(await screen.findByText(/Invitation codes are for new accounts/)).toBeOnTheScreen();
 
-  await pressButton(app, 'Continue without an invitation');
+  await press(app, 'Continue without an invitation');
 
   expect(await screen.findByLabelText('5 credits')).toBeOnTheScreen();
   expect(await getBalance(inviter)).toBe(initialBalance + 5);
@@ -73,6 +60,30 @@ test('a link opens its tab for a signed-in driver', async () => {
   expect(await screen.findByRole('tab', { name: 'Cars', selected: true })).toBeOnTheScreen();
 });
 
+test('a link cannot set the position of a stay', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('cedo://park?position=x');
+
+  await renderApp({ account: await createAccount() });
+
+  expect(await screen.findByRole('img', { name: 'Your car' })).toHaveProp(
+    'position',
+    expect.objectContaining(START_POSITION),
+  );
+});
+
+test('an open dialog closes when the session is revoked', async () => {
+  const account = await createAccount();
+  const app = await renderApp({ account });
+  await press(app, 'Settings', 'tab');
+  await press(app, 'Sign out');
+  await screen.findByRole('button', { name: 'Yes, sign out' });
+
+  await account.api.delete('/me');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Yes, sign out')).not.toBeOnTheScreen());
+});
+
 describe('the location step', () => {
   async function renderLocationStep(promptAnswer) {
     return renderApp({
@@ -84,7 +95,7 @@ describe('the location step', () => {
   test.each(['granted', 'denied'])('leads to the map when permission is %s', async (answer) => {
     const app = await renderLocationStep(answer);
 
-    await pressButton(app, 'Allow location');
+    await press(app, 'Allow location');
 
     await findMapTab();
     expect(app.device.getState().locationPermission).toBe(answer);
@@ -92,7 +103,7 @@ describe('the location step', () => {
 
   test('is not shown again after it was skipped', async () => {
     const app = await renderLocationStep('granted');
-    await pressButton(app, 'Not now');
+    await press(app, 'Not now');
     await findMapTab();
 
     await app.restart();
@@ -114,7 +125,7 @@ test('a render error shows the recovery screen, which restarts the app', async (
   await screen.findByText('Cedo ran into a problem');
   MapView.mockImplementation((props) => <map.MapView {...props} />);
 
-  await pressButton(app, 'Restart Cedo');
+  await press(app, 'Restart Cedo');
 
   expect(await findMapTab()).toBeOnTheScreen();
   consoleError.mockRestore();
