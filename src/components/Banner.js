@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { brandColors, radii, shadows, useTheme } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -37,6 +38,7 @@ export default function Banner({
   style,
 }) {
   const palette = getPalette(tone, useTheme());
+  const { hasLargeText } = useWindowLayout();
   return (
     <View
       style={[
@@ -46,8 +48,13 @@ export default function Banner({
         style,
       ]}
     >
-      <View accessible role="alert" aria-live="polite" style={styles.notice}>
-        <Icon name={icon} color={palette.foreground} />
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.notice, hasLargeText && styles.fullWidth]}
+      >
+        {!hasLargeText && <Icon name={icon} color={palette.foreground} />}
         <View style={styles.texts}>
           {Boolean(title) && (
             <Text variant="strong" color={palette.foreground}>
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
   },
   // The action wraps below the notice when it would leave the notice less than its basis.
   notice: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1, gap: 1 },
   action: {
     minHeight: 32,

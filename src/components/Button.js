@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii, sizes, stateStyles, useTheme } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -34,6 +35,7 @@ export default function Button({
   ...pressableProps
 }) {
   const { getColor } = useTheme();
+  const { hasLargeText } = useWindowLayout();
   const [isPending, setIsPending] = useState(false);
   const isBusy = loading || isPending;
   const isFilled = VARIANTS[variant].fill !== 'transparent';
@@ -70,7 +72,7 @@ export default function Button({
       {...pressableProps}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon name={icon} size={19} color={content} />}
+        {icon && !hasLargeText && <Icon name={icon} size={19} color={content} />}
         <Text variant="button" color={content} align="center" style={styles.title}>
           {title}
         </Text>
@@ -89,7 +91,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderWidth: 1.5,
-    borderRadius: radii.pill,
+    // A pill on one line; a title on two lines stays clear of the corners.
+    borderRadius: radii.panel,
   },
   borderless: { minHeight: sizes.touchTarget },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 7 },

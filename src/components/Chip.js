@@ -6,9 +6,6 @@ import { useFills } from './Surface';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// A longer label is truncated, so that the next pill of a scrolling row remains visible.
-const MAX_WIDTH = 240;
-
 /** An option pill. Alone it is a button; OptionGroup makes it a radio. */
 export default function Chip({
   label,
@@ -36,7 +33,7 @@ export default function Chip({
       {...pressableProps}
     >
       {icon && <Icon name={icon} size={17} color={contentColor} />}
-      <Text variant="strong" color={contentColor} numberOfLines={1} style={styles.label}>
+      <Text variant="strong" color={contentColor} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -46,14 +43,15 @@ export default function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
-    maxWidth: MAX_WIDTH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 16,
+    paddingVertical: 4,
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: radii.panel,
   },
   label: { flexShrink: 1 },
 });

@@ -12,5 +12,5 @@ export default function ChipRow({ children, ...viewProps }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  chip: { flexGrow: 1, minWidth: '21%', maxWidth: '100%', paddingHorizontal: 6 },
+  chip: { flexGrow: 1, minWidth: '19%', paddingHorizontal: 4 },
 });

@@ -1,67 +1,42 @@
-import { FlashList } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../hooks/useConnectivity';
 import { useNow } from '../hooks/useNow';
 import { spacing } from '../theme';
-import { formatDay, MINUTE_MS } from '../utils/time';
+import { MINUTE_MS } from '../utils/time';
 import Banner from './Banner';
-import ListItem from './ListItem';
-import SectionLabel from './SectionLabel';
-import SkeletonList from './SkeletonList';
-
-// FlashList would otherwise keep a newly prepended row out of view.
-const NO_SCROLL_ANCHOR = { disabled: true };
+import DayGroupedItem from './DayGroupedItem';
+import NextPageStatus from './NextPageStatus';
+import { useStackListStyle } from './StackScreen';
+import VirtualList from './VirtualList';
 
 /**
  * A virtualized, paged list of rows under a heading for each day. It fills a StackScreen.
  *
  * @param {object} props
- * @param {object} props.paging `isFetchingNextPage`, `nextPageError` and `fetchNextPage`.
+ * @param {object} props.paging The result of `usePagedQuery`.
  */
 export default function DayGroupedList({ items, getTime, renderRow, paging, offlineMessage }) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const listStyle = useStackListStyle();
   const now = useNow(MINUTE_MS);
-  const { isFetchingNextPage, nextPageError, fetchNextPage } = paging;
-
-  function renderItem({ item, index }) {
-    const isOnOtherDay = (other) => !other || !isSameDay(getTime(other), getTime(item));
-    const isFirstOfDay = isOnOtherDay(items[index - 1]);
-    return (
-      <>
-        {isFirstOfDay && (
-          <SectionLabel style={styles.day}>{formatDay(getTime(item), now)}</SectionLabel>
-        )}
-        <ListItem isFirst={isFirstOfDay} isLast={isOnOtherDay(items[index + 1])}>
-          {renderRow(item)}
-        </ListItem>
-      </>
-    );
-  }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      onEndReached={fetchNextPage}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={isOnline ? null : <Banner tone="offline" message={offlineMessage} />}
+      renderItem={({ item, index }) => (
+        <DayGroupedItem items={items} index={index} getTime={getTime} now={now}>
+          {renderRow(item)}
+        </DayGroupedItem>
+      )}
+      onEndReached={paging.fetchNextPage}
+      contentContainerStyle={listStyle}
+      ListHeaderComponent={
+        isOnline ? null : <Banner tone="offline" message={offlineMessage} style={styles.banner} />
+      }
       ListFooterComponent={
         <View style={styles.footer}>
-          {isFetchingNextPage && <SkeletonList rowCount={2} />}
-          {nextPageError && !isFetchingNextPage && (
-            <Banner
-              tone="danger"
-              message={nextPageError.message}
-              actionLabel={t('common.retry')}
-              onAction={fetchNextPage}
-            />
-          )}
+          <NextPageStatus paging={paging} />
         </View>
       }
     />
@@ -69,7 +44,6 @@ export default function DayGroupedList({ items, getTime, renderRow, paging, offl
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screenGutter },
-  day: { marginTop: 16, marginBottom: 8 },
-  footer: { paddingVertical: spacing.gap },
+  banner: { marginBottom: spacing.gap },
+  footer: { paddingTop: spacing.gap },
 });

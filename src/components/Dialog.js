@@ -6,15 +6,14 @@ import Surface from './Surface';
 import Text from './Text';
 
 /** A centred dialog. `onClose` runs on a tap outside it and on the system's back action. */
-export default function Dialog({ visible = true, icon, tone, title, message, onClose, children }) {
+export default function Dialog({ animated = true, icon, tone, title, message, onClose, children }) {
   const { colors } = useTheme();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      visible={visible}
+      animationType={animated ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
@@ -31,7 +30,11 @@ export default function Dialog({ visible = true, icon, tone, title, message, onC
         >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <View style={styles.heading}>
-              {icon && <IconHalo icon={icon} tone={tone} size={56} />}
+              {icon && (
+                <View style={styles.icon}>
+                  <IconHalo icon={icon} tone={tone} size={56} />
+                </View>
+              )}
               <Text variant="title" size={20} role="heading" align="center">
                 {title}
               </Text>
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screenGutter },
   dialog: { width: '100%', maxWidth: 350, maxHeight: '85%', borderRadius: radii.panel },
   content: { gap: 6, padding: spacing.screenGutter, paddingTop: 24, paddingBottom: 12 },
-  heading: { alignItems: 'center', gap: 10, marginBottom: 14 },
+  icon: { alignSelf: 'center' },
+  heading: { gap: 10, marginBottom: 14 },
 });

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import Button from './Button';
 import HeroIcon from './HeroIcon';
 import Text from './Text';
 
 export default function EmptyState({ icon, tone, title, message, actionLabel, onAction, style }) {
+  const { isShort } = useWindowLayout();
+
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isShort && styles.compact, style]}>
       <HeroIcon icon={icon} tone={tone} />
       <Text variant="title" role="heading" align="center" style={styles.title}>
         {title}
@@ -32,6 +35,7 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingBottom: 56,
   },
+  compact: { paddingHorizontal: 0, paddingTop: 8, paddingBottom: 16 },
   title: { marginTop: 12 },
   action: { marginTop: 14 },
 });

@@ -1,18 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii, useTheme } from '../theme';
 import Icon from './Icon';
 
 const RING_ALPHA_HEX = '1A';
+const REGULAR_SIZE = 124;
+const COMPACT_SIZE = 92;
 
 /** A large icon in two concentric halos. */
 export default function HeroIcon({ icon, tone = 'primary' }) {
   const { foreground } = useTheme().tones[tone];
+  const size = useWindowLayout().isShort ? COMPACT_SIZE : REGULAR_SIZE;
   const ringFill = { backgroundColor: `${foreground}${RING_ALPHA_HEX}` };
   return (
-    <View style={[styles.ring, styles.outerRing, ringFill]}>
-      <View style={[styles.ring, ringFill]}>
-        <Icon name={icon} size={42} color={foreground} />
+    <View style={[styles.ring, ringFill, { width: size }]}>
+      <View style={[styles.ring, ringFill, { width: size * 0.73 }]}>
+        <Icon name={icon} size={size / 3} color={foreground} />
       </View>
     </View>
   );
@@ -20,11 +24,10 @@ export default function HeroIcon({ icon, tone = 'primary' }) {
 
 const styles = StyleSheet.create({
   ring: {
-    width: 90,
-    height: 90,
+    aspectRatio: 1,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  outerRing: { width: 124, height: 124, alignSelf: 'center' },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { spacing, stateStyles, useTheme } from '../theme';
 import Icon from './Icon';
 import IconHalo from './IconHalo';
@@ -8,16 +9,20 @@ import Touchable from './Touchable';
 
 /**
  * A row of a ListGroup. With `onPress` it is a button with a chevron, and with `checked` as well it
- * is a radio with a tick. `left` replaces the icon and `right` follows the value.
+ * is a radio with a tick. `left` replaces the icon, `badge` follows the value, and `right` is a
+ * control at the end. With large text the icon is left out, and the value and badge move below.
  */
 export default function ListRow({
   icon,
   tone = 'primary',
   left,
   title,
+  titleLineCount,
   subtitle,
+  subtitleLineCount,
   value,
   valueColor,
+  badge,
   right,
   onPress,
   checked,
@@ -29,6 +34,7 @@ export default function ListRow({
   ...containerProps
 }) {
   const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const Container = onPress ? Touchable : View;
   const pressableProps = onPress && {
     onPress,
@@ -36,29 +42,41 @@ export default function ListRow({
     'aria-busy': loading,
   };
   // A row with custom content on the right is named by its children instead.
-  const label = right ? undefined : [title, subtitle, value].filter(Boolean).join(', ');
+  const label = right || badge ? undefined : [title, subtitle, value].filter(Boolean).join(', ');
   const radioProps = checked !== undefined && { role: 'radio', 'aria-checked': checked };
 
   return (
     <Container
-      style={[styles.row, disabled && stateStyles.disabled, style]}
+      style={[styles.row, isNarrow && styles.narrowRow, disabled && stateStyles.disabled, style]}
       aria-label={onPress && label}
       {...pressableProps}
       {...radioProps}
       {...containerProps}
     >
-      {left ?? (icon && <IconHalo icon={icon} tone={destructive ? 'danger' : tone} />)}
-      <View style={styles.texts}>
-        <Text variant="medium" color={destructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+      {!hasLargeText &&
+        (left ?? (icon && <IconHalo icon={icon} tone={destructive ? 'danger' : tone} />))}
+      <View style={styles.body}>
+        <View style={[styles.texts, hasLargeText && styles.fullWidth]}>
+          <Text
+            variant="medium"
+            color={destructive ? 'danger' : 'text'}
+            numberOfLines={titleLineCount}
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="strong" color={valueColor} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {badge}
       </View>
-      {value !== undefined && (
-        <Text variant="strong" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right}
       {checked !== undefined && (
         <Icon
@@ -82,6 +100,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%', fontVariant: ['tabular-nums'] },
+  narrowRow: { gap: 8, paddingHorizontal: 12 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  // The value and the badge wrap below the texts when they would leave them less than this basis.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 1 },
+  fullWidth: { flexBasis: '100%' },
+  value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.gap,
     paddingTop: 10,
-    paddingBottom: 8,
+    paddingBottom: spacing.gap,
     paddingHorizontal: spacing.screenGutter,
   },
 });

@@ -54,6 +54,6 @@ export default function OptionGroup({ options, value, onChange, label, layout = 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   // The pills scroll through the screen's gutter instead of being clipped by it.
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.tabGutter },
-  scrollContent: { gap: 8, paddingHorizontal: spacing.tabGutter },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screenGutter },
+  scrollContent: { gap: 8, paddingHorizontal: spacing.screenGutter },
 });

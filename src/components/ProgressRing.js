@@ -8,7 +8,7 @@ const STROKE_WIDTH = 13;
 /** A ring filled clockwise from the top by `progress` (0 to 1), around its children. */
 export default function ProgressRing({
   progress,
-  size = 208,
+  size,
   color = 'primary',
   trackColor = 'ringTrack',
   children,

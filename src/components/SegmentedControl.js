@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii, shadows, useTheme } from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -7,6 +8,7 @@ import Touchable from './Touchable';
 /** Switches between views. With `floating` it is raised and as wide as its labels, for maps. */
 export default function SegmentedControl({ options, value, onChange, label, floating = false }) {
   const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   return (
     <View
       role="tablist"
@@ -28,7 +30,8 @@ export default function SegmentedControl({ options, value, onChange, label, floa
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              !floating && styles.stretched,
+              isNarrow && styles.narrowSegment,
+              !floating && (hasLargeText ? styles.proportional : styles.equal),
               isSelected && { backgroundColor: colors.primary },
             ]}
           >
@@ -59,5 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: radii.pill,
   },
-  stretched: { flex: 1 },
+  narrowSegment: { paddingHorizontal: 12 },
+  equal: { flex: 1 },
+  proportional: { flexGrow: 1 },
 });

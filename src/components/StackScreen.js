@@ -9,7 +9,8 @@ import Text from './Text';
 
 /**
  * The layout of a pushed screen: a header with a back button, a scrolling body, and a `footer`
- * that stays above the keyboard. With `scroll={false}` the children fill the body without padding.
+ * that stays above the keyboard. With `scroll={false}` the children fill the body, and a list
+ * pads itself by useStackListStyle.
  */
 export default function StackScreen({
   title,
@@ -24,15 +25,15 @@ export default function StackScreen({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
-      <View style={[styles.header, { marginTop: top }]}>
+      <View style={[styles.header, { marginTop: top }, hideBack && !title && styles.emptyHeader]}>
         <View style={styles.side}>{!hideBack && <BackButton onPress={onBack} />}</View>
         {Boolean(title) && (
           <Text
             variant="headline"
             role="heading"
             align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
             style={styles.fill}
           >
             {title}
@@ -51,9 +52,15 @@ export default function StackScreen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {(Boolean(footer) || !scroll) && <ScreenFooter>{footer}</ScreenFooter>}
+      {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardSafeView>
   );
+}
+
+/** The content style of a list that fills a StackScreen and scrolls under the home indicator. */
+export function useStackListStyle() {
+  const { bottom } = useSafeAreaInsets();
+  return { paddingHorizontal: spacing.screenGutter, paddingBottom: bottom + 16 };
 }
 
 const styles = StyleSheet.create({
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: spacing.tabGutter,
   },
+  emptyHeader: { height: spacing.gap },
   side: { minWidth: sizes.touchTarget },
   content: {
     flexGrow: 1,

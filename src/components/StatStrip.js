@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii } from '../theme';
 import { useFills } from './Surface';
 import Text from './Text';
@@ -7,14 +8,19 @@ import Text from './Text';
 /** A row of tiles, one for each `{ value, label }` of `items`. */
 export default function StatStrip({ items }) {
   const fills = useFills();
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, hasLargeText && styles.stacked]}>
       {items.map(({ value, label }) => (
-        <View key={label} accessible style={[styles.tile, { backgroundColor: fills.group }]}>
-          <Text variant="headline" align="center" maxFontSizeMultiplier={1.4}>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, !hasLargeText && styles.column, { backgroundColor: fills.group }]}
+        >
+          <Text variant="headline" align="center">
             {value}
           </Text>
-          <Text variant="caption" size={12} align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" size={12} align="center">
             {label}
           </Text>
         </View>
@@ -25,5 +31,7 @@ export default function StatStrip({ items }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, gap: 2, paddingHorizontal: 6, paddingVertical: 12, borderRadius: radii.tile },
+  stacked: { flexDirection: 'column' },
+  column: { flex: 1 },
+  tile: { gap: 2, paddingHorizontal: 6, paddingVertical: 12, borderRadius: radii.tile },
 });

@@ -19,8 +19,14 @@ export default function Surface({ style, ...viewProps }) {
 export function useFills() {
   const { colors } = useTheme();
   return use(IsOnSurfaceContext)
-    ? { group: colors.inset, control: colors.input, controlBorder: colors.input }
+    ? {
+        background: colors.card,
+        group: colors.inset,
+        control: colors.input,
+        controlBorder: colors.input,
+      }
     : {
+        background: colors.background,
         group: colors.card,
         groupShadow: shadows.card,
         control: colors.card,

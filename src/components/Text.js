@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
+import { MaxFontScaleContext } from '../hooks/useWindowLayout';
 import { DISPLAY_FONT, useTheme } from '../theme';
 
 const DEFAULT_COLORS = {
@@ -10,7 +12,7 @@ const DEFAULT_COLORS = {
 };
 
 // Large text is already legible, and at the full scale it would not fit the screen's width.
-const MAX_FONT_SCALES = { heading: 1.3, figure: 1.2, title: 1.6 };
+const MAX_FONT_SCALES = { heading: 1.3, figure: 1.2, title: 1.5, headline: 1.8, button: 1.5 };
 
 /**
  * @param {object} props
@@ -19,11 +21,19 @@ const MAX_FONT_SCALES = { heading: 1.3, figure: 1.2, title: 1.6 };
  * @param {'left' | 'center' | 'right'} [props.align]
  * @param {number} [props.size] Overrides the variant's font size.
  */
-export default function Text({ variant = 'body', color, align, size, style, ...textProps }) {
+export default function Text({
+  variant = 'body',
+  color,
+  align,
+  size,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
+  style,
+  ...textProps
+}) {
   const { getColor } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, use(MaxFontScaleContext))}
       style={[
         styles[variant],
         { color: getColor(color ?? DEFAULT_COLORS[variant] ?? 'text'), textAlign: align },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii, sizes, useTheme } from '../theme';
 import Icon from './Icon';
 import { useFills } from './Surface';
@@ -22,6 +23,7 @@ export default function TextField({
 }) {
   const { colors } = useTheme();
   const fills = useFills();
+  const { hasLargeText } = useWindowLayout();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : fills.controlBorder;
 
@@ -42,7 +44,7 @@ export default function TextField({
           },
         ]}
       >
-        {icon && <Icon name={icon} color="textSecondary" />}
+        {icon && !hasLargeText && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

@@ -1,9 +1,10 @@
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
 import { useTabBarOffset } from '../hooks/useTabScreenInsets';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { radii, shadows, sizes, spacing, useTheme } from '../theme';
 
 const TAB_ICONS = {
@@ -15,14 +16,13 @@ const TAB_ICONS = {
 };
 
 const SIDE_MARGIN = 24;
-const MIN_WIDTH_FOR_SIDE_MARGIN = 360;
 
 export default function FloatingTabBar({ state, navigation }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   const bottom = useTabBarOffset();
-  const margin = width < MIN_WIDTH_FOR_SIDE_MARGIN ? spacing.gap : SIDE_MARGIN;
+  const margin = isNarrow ? spacing.gap : SIDE_MARGIN;
 
   function selectTab(route) {
     // Lists scroll to the top on this event.
@@ -60,7 +60,7 @@ export default function FloatingTabBar({ state, navigation }) {
                 size={11}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
               >
                 {label}
               </Text>

@@ -65,7 +65,7 @@ export const cardSchema = v.pipe(
         'payments.cardForm.errors.expiry',
       ),
     ),
-    cvc: v.string(),
+    cvc: v.pipe(v.string(), v.nonEmpty('payments.cardForm.errors.cvc')),
   }),
   v.forward(
     v.check(

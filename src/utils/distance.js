@@ -39,14 +39,14 @@ export function getWalkingMinutes(meters) {
   return Math.max(1, Math.ceil((meters * STREET_DETOUR_FACTOR) / WALKING_METERS_PER_MINUTE));
 }
 
-/** "8 m", "240 m", "1.4 km" or "12 km" */
+/** "8 m", "240 m", "1.4 km" or "12 km", with a no-break space. */
 export function formatDistance(meters) {
   const roundedMeters = meters < 100 ? Math.round(meters) : Math.round(meters / 10) * 10;
   if (roundedMeters < 1000) {
-    return `${roundedMeters} m`;
+    return `${roundedMeters}\u00A0m`;
   }
   const maximumFractionDigits = roundedMeters < 10000 ? 1 : 0;
-  return `${(roundedMeters / 1000).toLocaleString(i18n.language, { maximumFractionDigits })} km`;
+  return `${(roundedMeters / 1000).toLocaleString(i18n.language, { maximumFractionDigits })}\u00A0km`;
 }
 
 /** "north-east" */

@@ -74,15 +74,15 @@ export function formatDateTime(time) {
   return formatTime(time, 'd MMM yyyy, HH:mm');
 }
 
-/** "40 min", "2 h" or "1 h 5 min" */
+/** "40 min", "2 h" or "1 h 5 min", with a no-break space before each unit. */
 export function formatDuration(totalMinutes) {
   const roundedMinutes = Math.round(totalMinutes);
   const hours = Math.floor(roundedMinutes / 60);
   const minutes = roundedMinutes % 60;
   if (hours === 0) {
-    return `${minutes} min`;
+    return `${minutes}\u00A0min`;
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return minutes === 0 ? `${hours}\u00A0h` : `${hours}\u00A0h ${minutes}\u00A0min`;
 }
 
 /** "42:51" up to and including one hour, then "1:30:00". The sign of `durationMs` is dropped. */

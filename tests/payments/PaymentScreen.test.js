@@ -79,7 +79,7 @@ test('shares a receipt with the plate, the zone, the times and the amount', asyn
     'Zone: Zone 2 · Porta Venezia',
     'From: 10 Mar 2027, 14:00',
     'To: 10 Mar 2027, 14:40',
-    'Time charged: 40 min',
+    'Time charged: 40\u00A0min',
     'Tariff: €1.50/h',
     'Commission: €0.00',
     'Card: Visa •••• 4242',

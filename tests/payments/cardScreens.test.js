@@ -33,7 +33,7 @@ describe('the card form', () => {
 
   test.each([
     [{ number: '4242424242424241' }, 'Check the card number.'],
-    [{ expiry: '0227' }, 'Enter a date that hasn’t passed.'],
+    [{ expiry: '0227' }, 'Check the expiry date.'],
     [{ cvc: '12' }, 'Check the code on your card.'],
     [{ number: '378282246310005', cvc: '123' }, 'Check the code on your card.'],
   ])('refuses %j without a request', async (fields, message) => {

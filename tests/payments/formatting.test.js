@@ -52,6 +52,6 @@ test('describes the paid hours, holidays and maximum stay of a tariff', () => {
   ];
 
   expect(formatTariffRules({ paidHours, holidaysFree: true, maxStayMinutes: 120 }, t)).toBe(
-    'Mon–Fri 09:00–13:00, 16:00–20:00 · Sat 09:00–13:00 · holidays free · max 2 h',
+    'Mon–Fri 09:00–13:00, 16:00–20:00 · Sat 09:00–13:00 · holidays free · max 2\u00A0h',
   );
 });

@@ -148,7 +148,7 @@ describe('offers', () => {
 
     await setDeviceState({ isOnline: false });
 
-    expect(await screen.findByText(/^You’re offline/)).toBeOnTheScreen();
+    expect(await screen.findByText('Offline · these offers may have changed')).toBeOnTheScreen();
     expect(await findButton(OFFER_NAME)).toBeOnTheScreen();
   });
 

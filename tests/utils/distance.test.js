@@ -37,11 +37,11 @@ test.each([
 });
 
 test.each([
-  [8.4, '8 m'],
-  [243, '240 m'],
-  [996, '1 km'],
-  [1420, '1.4 km'],
-  [12400, '12 km'],
+  [8.4, '8\u00A0m'],
+  [243, '240\u00A0m'],
+  [996, '1\u00A0km'],
+  [1420, '1.4\u00A0km'],
+  [12400, '12\u00A0km'],
 ])('formatDistance shows %d as "%s"', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });
@@ -49,7 +49,7 @@ test.each([
 test('formatDistance uses a decimal comma in Italian', async () => {
   await i18n.changeLanguage('it');
 
-  expect(formatDistance(1420)).toBe('1,4 km');
+  expect(formatDistance(1420)).toBe('1,4\u00A0km');
 });
 
 test.each([

@@ -49,10 +49,10 @@ test('formatDateTime includes the year', () => {
 });
 
 test.each([
-  [40, '40 min'],
-  [59.7, '1 h'],
-  [65, '1 h 5 min'],
-  [120, '2 h'],
+  [40, '40\u00A0min'],
+  [59.7, '1\u00A0h'],
+  [65, '1\u00A0h 5\u00A0min'],
+  [120, '2\u00A0h'],
 ])('formatDuration shows %d minutes as "%s"', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });
@@ -71,7 +71,7 @@ test.each([
 test.each([
   ['2027-03-10T14:31:01+01:00', 'just now'],
   ['2027-03-10T14:33:00+01:00', 'just now'],
-  ['2027-03-10T14:29:30+01:00', '2 min ago'],
+  ['2027-03-10T14:29:30+01:00', '2\u00A0min ago'],
 ])('formatAge shows %s as "%s"', (time, expected) => {
   expect(formatAge(time, NOW)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 const TILE_SIZE_PT = 256;
-const MAX_FIT_ZOOM = 17;
+// The offline tiles end at zoom 16, and blur when they are enlarged further than this.
+const MAX_FIT_ZOOM = 16.5;
 // Room for a marker, which is drawn above its position.
 const FIT_MARGIN_PT = 64;
 

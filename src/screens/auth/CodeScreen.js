@@ -78,7 +78,7 @@ export default function CodeScreen({ route }) {
         <Text variant="title" role="heading" align="center">
           {t(inviteRefusal ? 'auth.invite.title' : 'auth.code.title')}
         </Text>
-        <View>
+        <View style={styles.message}>
           <Text color="textSecondary" align="center">
             {t(inviteRefusal ? 'auth.invite.message' : 'auth.code.message')}
           </Text>
@@ -128,4 +128,5 @@ export default function CodeScreen({ route }) {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: 10, marginBottom: 10 },
+  message: { alignSelf: 'stretch' },
 });

@@ -58,6 +58,6 @@ export default function LocationPermissionScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: 8, marginBottom: 12, paddingHorizontal: 20 },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: 8, marginBottom: 8 },
   title: { marginTop: 12 },
 });

@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, minHeight: 240, justifyContent: 'flex-end' },
   form: { gap: spacing.gap, paddingTop: 4, paddingHorizontal: spacing.screenGutter },
   tagline: { marginBottom: 12 },
-  footnote: { paddingHorizontal: 24 },
+  footnote: { alignSelf: 'center', maxWidth: 300 },
 });

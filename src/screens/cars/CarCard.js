@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, LicensePlate, ListGroup, ListRow, Text, Touchable } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { getStayLabel } from '../../utils/stays';
-import { formatDayTime, getMinutesUntil, SECOND_MS } from '../../utils/time';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { formatTimePhrase, getStayLabel } from '../../utils/stays';
+import { getMinutesUntil, SECOND_MS } from '../../utils/time';
 import CarAvatar from './CarAvatar';
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
@@ -22,7 +23,9 @@ function StayRow({ stay }) {
       title={
         isExpired
           ? t('cars.overdue')
-          : t('cars.parkedUntil', { time: formatDayTime(stay.plannedEndAt, now) })
+          : t('cars.parkedUntil', {
+              until: formatTimePhrase('until', Date.parse(stay.plannedEndAt), now),
+            })
       }
       subtitle={getStayLabel(stay, t)}
       onPress={() => navigation.navigate('ActiveStay', { stayId: stay.id })}
@@ -32,6 +35,7 @@ function StayRow({ stay }) {
 
 /** A car, which opens its form, above its open `stay` if it has one. */
 export default function CarCard({ car, stay }) {
+  const { hasLargeText } = useWindowLayout();
   const navigation = useNavigation();
   return (
     <ListGroup>
@@ -39,7 +43,7 @@ export default function CarCard({ car, stay }) {
         onPress={() => navigation.navigate('CarForm', { carId: car.id })}
         style={styles.car}
       >
-        <CarAvatar colour={car.colour} size={56} />
+        <CarAvatar colour={car.colour} size={hasLargeText ? 36 : 56} />
         <View style={styles.details}>
           <Text variant="headline">{car.nickname}</Text>
           <LicensePlate plate={car.plate} />

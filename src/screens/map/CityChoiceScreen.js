@@ -1,9 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, ListItem, ListRow, StackScreen, TextField } from '../../components';
+import {
+  EmptyState,
+  ListItem,
+  ListRow,
+  StackScreen,
+  TextField,
+  useStackListStyle,
+  VirtualList,
+} from '../../components';
 import { useLastMapCenter } from '../../hooks/useSearchPosition';
 import { spacing } from '../../theme';
 import { searchCities } from '../../utils/cities';
@@ -12,6 +19,7 @@ const MAX_QUERY_LENGTH = 40;
 
 export default function CityChoiceScreen({ navigation }) {
   const { t } = useTranslation();
+  const listStyle = useStackListStyle();
   const [query, setQuery] = useState('');
   const [, setLastMapCenter] = useLastMapCenter();
   const cities = searchCities(query);
@@ -36,13 +44,12 @@ export default function CityChoiceScreen({ navigation }) {
         returnKeyType="search"
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={cities}
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={listStyle}
         renderItem={({ item, index }) => (
           <ListItem isFirst={index === 0} isLast={index === cities.length - 1}>
             <ListRow icon="location-outline" title={item.name} onPress={() => chooseCity(item)} />
@@ -64,5 +71,4 @@ export default function CityChoiceScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.screenGutter, paddingTop: 8, paddingBottom: spacing.gap },
-  list: { paddingHorizontal: spacing.screenGutter, paddingBottom: 16 },
 });

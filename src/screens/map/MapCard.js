@@ -5,14 +5,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button, ButtonRow, Card } from '../../components';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useTheme } from '../../theme';
 import { getCarLabel, getStayLabel } from '../../utils/stays';
 import SpaceSummaryRow from './SpaceSummaryRow';
 import StayRow from './StayRow';
 
-const MAX_ROWS_SHARE_OF_WINDOW = 0.24;
-// Below this window width, icons would push the two buttons onto separate rows.
-const MIN_WIDTH_FOR_BUTTON_ICONS = 360;
+const MAX_ROWS_SHARE_OF_WINDOW = 0.28;
 
 /** The parked cars, the nearest space, and the map's two main actions. */
 export default function MapCard({ position, area, stays }) {
@@ -21,9 +20,11 @@ export default function MapCard({ position, area, stays }) {
   const navigation = useNavigation();
   const { choose } = useDialog();
   const showToast = useToast();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { isNarrow, isShort } = useWindowLayout();
   const isParked = stays.length > 0;
-  const hasIcons = width >= MIN_WIDTH_FOR_BUTTON_ICONS;
+  // In a narrow window, icons would push the two buttons onto separate rows.
+  const hasIcons = !isNarrow;
 
   function chooseStayId() {
     return choose({
@@ -58,7 +59,9 @@ export default function MapCard({ position, area, stays }) {
           <StayRow key={stay.id} stay={stay} />
         ))}
         {position && isParked && <View style={[styles.divider, { borderColor: colors.divider }]} />}
-        {position && <SpaceSummaryRow position={position} area={area} />}
+        {position && (
+          <SpaceSummaryRow position={position} area={area} compact={isShort && isParked} />
+        )}
       </ScrollView>
       <View style={[styles.actions, !position && !isParked && styles.actionsAlone]}>
         <ButtonRow>

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CreditPill, TabScreen, useTabScreenInsets } from '../../components';
+import { CreditPill, FontScaleLimit, TabScreen, useTabScreenInsets } from '../../components';
 import CedoMap from '../../components/map/CedoMap';
 import { useAccount } from '../../hooks/useAccount';
 import { useSearchPosition } from '../../hooks/useSearchPosition';
@@ -62,16 +62,18 @@ export default function MapScreen({ navigation }) {
             onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
             style={[styles.overlay, { top: insets.top }]}
           >
-            <MapControls
-              filter={filter}
-              onFilterChange={setFilter}
-              hasPosition={fix !== null || isLocating}
-              isFollowing={isFollowing}
-              onRecenter={followFix}
-            />
-            <MapPaymentWarnings />
-            <StaleSpacesBanner position={position} floating />
-            {!fix && !isLocating && <LocationBanner />}
+            <FontScaleLimit>
+              <MapControls
+                filter={filter}
+                onFilterChange={setFilter}
+                hasPosition={fix !== null || isLocating}
+                isFollowing={isFollowing}
+                onRecenter={followFix}
+              />
+              <MapPaymentWarnings />
+              <StaleSpacesBanner position={position} floating />
+              {!fix && !isLocating && <LocationBanner />}
+            </FontScaleLimit>
           </View>
         </>
       ) : (
@@ -81,7 +83,9 @@ export default function MapScreen({ navigation }) {
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         style={[styles.overlay, { bottom: insets.bottom }]}
       >
-        <MapCard position={position} area={area} stays={stays} />
+        <FontScaleLimit>
+          <MapCard position={position} area={area} stays={stays} />
+        </FontScaleLimit>
       </View>
     </TabScreen>
   );

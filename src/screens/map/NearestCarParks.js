@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, ListRow, SectionLabel, Text } from '../../components';
-import { useCarParks } from '../../hooks/useGeodata';
 import { brandColors, markerColors, radii } from '../../theme';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
+import { useNearestCarParks } from './useNearestCarParks';
 
 function CarParkSign() {
   return (
@@ -21,7 +21,7 @@ function CarParkSign() {
 export default function NearestCarParks({ position, area, maxCount, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const carParks = useCarParks(area).slice(0, maxCount);
+  const carParks = useNearestCarParks(position, area).slice(0, maxCount);
   if (carParks.length === 0) {
     return null;
   }

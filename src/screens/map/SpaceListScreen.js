@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
   EmptyState,
-  ErrorState,
   ListItem,
+  QueryPlaceholder,
   SectionLabel,
-  SkeletonList,
   StackScreen,
+  useStackListStyle,
+  VirtualList,
 } from '../../components';
-import { useIsOnline } from '../../hooks/useConnectivity';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSearchPosition } from '../../hooks/useSearchPosition';
 import { useNearbySpaces } from '../../hooks/useSpaces';
 import { spacing } from '../../theme';
@@ -23,38 +22,25 @@ const CAR_PARK_COUNT = 3;
 
 export default function SpaceListScreen({ navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const listStyle = useStackListStyle();
   const { position, area, fix } = useSearchPosition();
   const { spaces, now, isLoading, error, refetch } = useNearbySpaces(position);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshSpaces() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(refetch);
 
   if (isLoading || error) {
     return (
       <StackScreen title={t('spaces.list.title')}>
-        {error ? (
-          <ErrorState isOffline={!isOnline} message={error.message} onRetry={refetch} />
-        ) : (
-          <SkeletonList rowCount={5} />
-        )}
+        <QueryPlaceholder error={error} onRetry={refetch} rowCount={5} />
       </StackScreen>
     );
   }
 
   return (
     <StackScreen title={t('spaces.list.title')} scroll={false}>
-      <FlashList
+      <VirtualList
         data={spaces}
-        keyExtractor={({ id }) => id}
-        refreshing={isRefreshing}
-        onRefresh={refreshSpaces}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        {...refreshProps}
+        contentContainerStyle={listStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             <StaleSpacesBanner position={position} />
@@ -98,7 +84,6 @@ export default function SpaceListScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.screenGutter, paddingBottom: 16 },
   header: { gap: spacing.gap, paddingVertical: 8 },
   empty: { paddingTop: 0, paddingBottom: 8 },
   carParks: { marginTop: 16 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
 import { formatDistance } from '../../utils/distance';
 import { getSpaceStatus, getSpaceStreet, getSpaceTone } from '../../utils/spaces';
-import { formatAge } from '../../utils/time';
+import { formatAge, MINUTE_MS } from '../../utils/time';
 
 function getIcon({ minutesLeft, departureConfirmed }) {
   if (minutesLeft > 0) {
@@ -18,7 +18,7 @@ export default function SpaceRow({ space, now, onPress }) {
   const details = [
     space.isOwn && t('spaces.own'),
     getSpaceStatus(space, t),
-    space.minutesLeft === 0 && formatAge(space.freeAt, now),
+    now - Date.parse(space.freeAt) >= MINUTE_MS && formatAge(space.freeAt, now),
     space.reportedOccupied && t('spaces.reportedShort'),
   ];
   return (

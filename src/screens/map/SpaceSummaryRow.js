@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components';
-import { useCarParks } from '../../hooks/useGeodata';
 import { useNearbySpaces } from '../../hooks/useSpaces';
 import { formatDistance, getDistanceMeters } from '../../utils/distance';
 import {
@@ -11,6 +10,7 @@ import {
   MAX_MINUTES_LEFT,
   SOON_FREE_MINUTES,
 } from '../../utils/spaces';
+import { useNearestCarParks } from './useNearestCarParks';
 
 function describeSpaces(spaces, t) {
   const soonFreeSpaces = spaces.filter(({ minutesLeft }) => minutesLeft <= SOON_FREE_MINUTES);
@@ -44,12 +44,12 @@ function describeAlternative(carPark, position, t) {
   };
 }
 
-/** One row on the spaces that other drivers share nearby. It opens their list. */
-export default function SpaceSummaryRow({ position, area }) {
+/** One row on the spaces that other drivers share nearby. It opens their list. `compact` omits the subtitle. */
+export default function SpaceSummaryRow({ position, area, compact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { spaces, isLoading, error } = useNearbySpaces(position);
-  const [nearestCarPark] = useCarParks(area);
+  const [nearestCarPark] = useNearestCarParks(position, area);
   const otherSpaces = spaces.filter(({ isOwn }) => !isOwn);
 
   if (isLoading) {
@@ -61,7 +61,7 @@ export default function SpaceSummaryRow({ position, area }) {
         icon="cloud-offline-outline"
         tone="neutral"
         title={t('spaces.summary.unavailable')}
-        subtitle={t('spaces.summary.parkingStillWorks')}
+        subtitle={!compact && t('spaces.summary.parkingStillWorks')}
       />
     );
   }
@@ -69,5 +69,12 @@ export default function SpaceSummaryRow({ position, area }) {
     otherSpaces.length > 0
       ? describeSpaces(otherSpaces, t)
       : describeAlternative(nearestCarPark, position, t);
-  return <ListRow {...description} onPress={() => navigation.navigate('SpaceList')} />;
+  return (
+    <ListRow
+      {...description}
+      subtitle={!compact && description.subtitle}
+      subtitleLineCount={2}
+      onPress={() => navigation.navigate('SpaceList')}
+    />
+  );
 }

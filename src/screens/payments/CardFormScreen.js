@@ -8,6 +8,7 @@ import { useToast } from '../../context/ToastContext';
 import { useCreateCard } from '../../hooks/useCards';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import {
   cardSchema,
@@ -25,6 +26,7 @@ export default function CardFormScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const showToast = useToast();
+  const { hasLargeText } = useWindowLayout();
   const creation = useCreateCard();
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(cardSchema),
@@ -41,6 +43,7 @@ export default function CardFormScreen() {
       },
     }),
   );
+  const shortFieldStyle = hasLargeText ? styles.fullWidthField : styles.field;
   const fieldProps = { control, inputMode: 'numeric', autoCorrect: false };
 
   return (
@@ -77,7 +80,7 @@ export default function CardFormScreen() {
           placeholder={t('payments.cardForm.expiryPlaceholder')}
           autoComplete="cc-exp"
           format={formatExpiryInput}
-          style={styles.field}
+          style={shortFieldStyle}
         />
         <FormField
           {...fieldProps}
@@ -87,7 +90,7 @@ export default function CardFormScreen() {
           autoComplete="cc-csc"
           format={(text) => keepDigits(text).slice(0, MAX_CVC_LENGTH)}
           onSubmitEditing={saveCard}
-          style={styles.field}
+          style={shortFieldStyle}
         />
       </View>
       <Footnote icon="lock-closed-outline">{t('payments.cards.privacy')}</Footnote>
@@ -96,6 +99,7 @@ export default function CardFormScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gap },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   field: { flex: 1 },
+  fullWidthField: { width: '100%' },
 });

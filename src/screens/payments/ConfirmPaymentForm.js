@@ -55,7 +55,7 @@ export default function ConfirmPaymentForm({ stay, zones, cards }) {
   }
 
   function startPaying() {
-    requestPayment(stay.id);
+    requestPayment(stay);
     start.mutate(
       { id: sessionId, stayId: stay.id, zoneId: zone.id, cardId: card.id },
       {
@@ -156,7 +156,9 @@ export default function ConfirmPaymentForm({ stay, zones, cards }) {
           </ListGroup>
         </>
       )}
-      <Footnote icon="information-circle-outline">{t('payments.confirm.holdNote')}</Footnote>
+      {zone && (
+        <Footnote icon="information-circle-outline">{t('payments.confirm.holdNote')}</Footnote>
+      )}
     </StackScreen>
   );
 }

@@ -113,6 +113,6 @@ function ReceiptActions({ session, status }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 16 },
-  value: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, CarFields, OptionGroup, Skeleton, Text } from '../../components';
 import { radii, sizes } from '../../theme';
 
+// More cars than this scroll sideways, so that the duration stays in view.
+const MAX_WRAPPED_CAR_COUNT = 3;
+
 /** @param {{ choice: ReturnType<typeof import('./useCarChoice').useCarChoice> }} props */
 export default function CarChoiceField({ choice, draftStayId }) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export default function CarChoiceField({ choice, draftStayId }) {
     <>
       <OptionGroup
         label={t('stays.park.carLabel')}
-        layout="scroll"
+        layout={cars.length > MAX_WRAPPED_CAR_COUNT ? 'scroll' : 'wrap'}
         options={cars.map(({ id, nickname }) => ({
           value: id,
           label: nickname,

@@ -75,7 +75,8 @@ function PinMap({ pin, initialCenter }) {
         </>
       }
     >
-      <Text variant="title" role="heading" numberOfLines={1}>
+      {/* A second line would resize the map under the pin as the street changes. */}
+      <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {street ?? t('stays.pin.title')}
       </Text>
       <Text color="textSecondary">{getInstruction()}</Text>

@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  ErrorState,
-  IconButton,
-  ListRow,
-  SkeletonList,
-  StackScreen,
-} from '../../components';
+import { EmptyState, IconButton, ListRow, QueryPlaceholder, StackScreen } from '../../components';
 import DayGroupedList from '../../components/DayGroupedList';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useStayHistory } from '../../hooks/useStayHistory';
 import { getStayLabel } from '../../utils/stays';
 import { formatClockTime, formatDuration, MINUTE_MS } from '../../utils/time';
@@ -17,7 +9,6 @@ import { useStayCommands } from './useStayCommands';
 
 export default function StayHistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const history = useStayHistory();
   const { deleteStay } = useStayCommands();
   const title = t('stays.history.title');
@@ -37,15 +28,9 @@ export default function StayHistoryScreen({ navigation }) {
   }
   return (
     <StackScreen title={title}>
-      {history.isLoading && <SkeletonList rowCount={6} />}
-      {history.error && (
-        <ErrorState
-          message={history.error.message}
-          isOffline={!isOnline}
-          onRetry={history.refetch}
-        />
-      )}
-      {!history.isLoading && !history.error && (
+      {history.isLoading || history.error ? (
+        <QueryPlaceholder error={history.error} onRetry={history.refetch} rowCount={6} />
+      ) : (
         <EmptyState
           icon="time-outline"
           title={t('stays.history.emptyTitle')}
@@ -65,6 +50,7 @@ function HistoryRow({ stay, onDelete }) {
   const details = [stay.car?.nickname, startClockTime, formatDuration(Math.max(1, minutes))];
   return (
     <ListRow
+      icon="location-outline"
       title={getStayLabel(stay, t)}
       subtitle={details.filter(Boolean).join(' · ')}
       right={

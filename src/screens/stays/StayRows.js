@@ -56,7 +56,7 @@ export function CarRow({ stay }) {
       subtitle={t('stays.active.parked', {
         at: formatTimePhrase('at', Date.parse(stay.startAt), now),
       })}
-      right={stay.car && <LicensePlate plate={stay.car.plate} />}
+      badge={stay.car && <LicensePlate plate={stay.car.plate} />}
     />
   );
 }

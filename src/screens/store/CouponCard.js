@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, spacing, stateStyles } from '../../theme';
 import BusinessPicture from './BusinessPicture';
 
 const PICTURE_SIZE = 80;
 const NARROW_PICTURE_SIZE = 60;
-const MIN_REGULAR_WINDOW_WIDTH = 360;
 const CARD_PADDING = 12;
 
 export const COUPON_CARD_HEIGHT = PICTURE_SIZE + 2 * CARD_PADDING;
@@ -21,7 +21,7 @@ export default function CouponCard({
   onPress,
   children,
 }) {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { isNarrow, hasLargeText } = useWindowLayout();
   const size = isNarrow ? NARROW_PICTURE_SIZE : PICTURE_SIZE;
   return (
     <View style={styles.row}>
@@ -31,16 +31,22 @@ export default function CouponCard({
         onPress={onPress}
         style={styles.card}
       >
-        <BusinessPicture
-          business={business}
-          iconSize={size * 0.4}
-          style={[styles.picture, { width: size, height: size }, isDimmed && stateStyles.disabled]}
-        />
+        {!hasLargeText && (
+          <BusinessPicture
+            business={business}
+            iconSize={size * 0.4}
+            style={[
+              styles.picture,
+              { width: size, height: size },
+              isDimmed && stateStyles.disabled,
+            ]}
+          />
+        )}
         <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={3}>
             {subtitle}
           </Text>
           <View style={styles.status}>{children}</View>

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
   EmptyState,
-  ErrorState,
+  QueryPlaceholder,
   Skeleton,
-  SkeletonList,
   StackScreen,
   StatStrip,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useCoupon } from '../../hooks/useCoupons';
 import { useNow } from '../../hooks/useNow';
 import { useRedemptions } from '../../hooks/useRedemptions';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii } from '../../theme';
 import { getRedemptionState } from '../../utils/coupons';
 import { MINUTE_MS } from '../../utils/time';
@@ -22,13 +21,9 @@ import CouponFacts from './CouponFacts';
 import CouponHeading from './CouponHeading';
 import RedeemButton from './RedeemButton';
 
-// In a shorter window, a large heading would push the terms out of view.
-const MIN_HEIGHT_FOR_LARGE_HEADING = 780;
-
 export default function CouponDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { height } = useWindowDimensions();
+  const { isShort } = useWindowLayout();
   const now = useNow(MINUTE_MS);
   const { creditBalance } = useAccount();
   const { data: coupon, error, refetch } = useCoupon(route.params.couponId);
@@ -51,14 +46,8 @@ export default function CouponDetailScreen({ route, navigation }) {
   if (!coupon) {
     return (
       <StackScreen title={title}>
-        {error ? (
-          <ErrorState message={error.message} isOffline={!isOnline} onRetry={refetch} />
-        ) : (
-          <>
-            <Skeleton height={168} radius={radii.card} />
-            <SkeletonList />
-          </>
-        )}
+        {!error && <Skeleton height={168} radius={radii.card} />}
+        <QueryPlaceholder error={error} onRetry={refetch} />
       </StackScreen>
     );
   }
@@ -79,7 +68,7 @@ export default function CouponDetailScreen({ route, navigation }) {
       <CouponHeading
         business={coupon.business}
         title={coupon.title}
-        large={height >= MIN_HEIGHT_FOR_LARGE_HEADING}
+        large={!isShort}
         style={styles.heading}
       />
       {unusedRedemption && (

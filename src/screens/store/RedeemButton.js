@@ -15,7 +15,6 @@ const REFUSAL_ICONS = {
   soldOut: 'close-circle-outline',
   suspended: 'pause-circle-outline',
   insufficientCredits: 'sparkles',
-  offline: 'cloud-offline-outline',
 };
 
 /** Redeem, with its confirmation, and with the reason when it is disabled or fails. */
@@ -56,7 +55,8 @@ export default function RedeemButton({ coupon, now }) {
   return (
     <>
       {error && <Banner tone="danger" message={error.message} />}
-      {refusal && (
+      {refusal === 'offline' && <Banner tone="offline" message={refusalText} />}
+      {refusal in REFUSAL_ICONS && (
         <StatusPill
           tone="warning"
           icon={REFUSAL_ICONS[refusal]}
