@@ -4,6 +4,7 @@ import { createFakeDevice } from '../fakes/createFakeDevice';
 import { previewTileArchive } from '../fakes/tileArchive';
 import { interceptConnections } from './connection';
 import { interceptExternalLinks } from './externalLinks';
+import { emulateFontScale } from './fontScale';
 import MapView from './map/MapView';
 import Marker from './map/Marker';
 import Route from './map/Route';
@@ -15,6 +16,7 @@ const FIRST_LAUNCH_STATE = {
   notificationPermission: 'undetermined',
   cameraPermission: 'undetermined',
   clockOffsetMs: 0,
+  fontScale: 1,
 };
 
 // react-native-web derives AppState from the document's visibility.
@@ -54,6 +56,7 @@ export function createPreview(apiUrl) {
 
   setClockOffset(device.getState().clockOffsetMs);
   setInterval(device.deliverDueNotifications, NOTIFICATION_POLL_INTERVAL_MS);
+  emulateFontScale(device);
   interceptExternalLinks(device);
   interceptConnections({ device, apiUrl, waitUntilReady: () => clockChange.catch(() => {}) });
 

@@ -50,6 +50,34 @@ body {
   outline: none;
 }
 
+/* See fontScale.js. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height, normal) !important;
+}
+
+/* react-native-web draws a 40 by 20 switch. These are the dimensions of the iOS one. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  top: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin-inline-start: 2px !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-inline-start: -29px !important;
+}
+
 /* SafeAreaProvider measures this element, whose insets are zero in a desktop browser. */
 body > div[style*='safe-area-inset-top'] {
   padding: 47px 0 26px !important;

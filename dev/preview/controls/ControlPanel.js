@@ -15,6 +15,7 @@ const STATE_CHOICES = [
   { key: 'canScheduleExactAlarms', label: 'Exact alarms', options: YES_NO_OPTIONS },
   { key: 'cameraPermission', label: 'Camera', options: PERMISSION_OPTIONS },
   { key: 'promptAnswer', label: 'When asked', options: { Allow: 'granted', Deny: 'denied' } },
+  { key: 'fontScale', label: 'Text size', options: { '100%': 1, '135%': 1.35, '200%': 2 } },
 ];
 
 export default function ControlPanel({ preview, children }) {
