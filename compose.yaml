@@ -53,7 +53,7 @@ services:
       - beat-schedule:/home/cedo
 
   caddy:
-    image: caddy:2
+    image: caddy:2.11
     environment:
       PUBLIC_URL: ${PUBLIC_URL:?Set PUBLIC_URL in .env}
       API_ADDRESS: api:8000
