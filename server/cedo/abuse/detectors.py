@@ -18,6 +18,9 @@ from cedo.parking.models import Stay
 from cedo.spaces.models import SharedSpace
 
 SHORT_STAY_DURATION = timedelta(minutes=5)
+# A courier also makes many short stops, but among more that are longer.
+MIN_SHORT_STAY_FRACTION = 2 / 3
+RAPID_SHARE_INTERVAL = timedelta(minutes=20)
 # More than two a day for a week: a couple who swap one space daily stay below it.
 MIN_REPEATED_TAKE_COUNT = 15
 # Leaves room for a seeker who parks first and taps "I took it" while walking away.
@@ -36,6 +39,8 @@ class Detector:
     select_events: Callable[[sa.CTE], EventQuery]
     min_count: int
     window: timedelta
+    # The fraction of the examined events that must be suspicious too.
+    min_fraction: float = 0
 
 
 def _select_events(
@@ -61,20 +66,37 @@ def _select_shared_stays(scope: sa.CTE, is_suspicious: sa.ColumnElement[bool]) -
     return query.join(Stay, Stay.user_id == scope.c.user_id).where(Stay.shared)
 
 
-def _select_invitations(scope: sa.CTE, is_suspicious: sa.ColumnElement[bool]) -> EventQuery:
+def _select_credit_entries(
+    scope: sa.CTE, reason: CreditReason, is_suspicious: sa.ColumnElement[bool]
+) -> EventQuery:
     return (
         _select_events(scope, CreditEntry.created_at, is_suspicious)
         .join(CreditEntry, CreditEntry.user_id == scope.c.user_id)
-        .where(
-            CreditEntry.reason == CreditReason.INVITE,
-            # The invitee's own entry refers to the invitee.
-            CreditEntry.ref_id.is_distinct_from(CreditEntry.user_id),
-        )
+        .where(CreditEntry.reason == reason)
     )
+
+
+def _select_invitations(scope: sa.CTE, is_suspicious: sa.ColumnElement[bool]) -> EventQuery:
+    query = _select_credit_entries(scope, CreditReason.INVITE, is_suspicious)
+    # The invitee's own entry refers to the invitee.
+    return query.where(CreditEntry.ref_id.is_distinct_from(CreditEntry.user_id))
+
+
+def _subtract_previous(
+    column: sa.SQLColumnExpression[Any], scope: sa.CTE, time_column: sa.SQLColumnExpression[Any]
+) -> sa.ColumnElement[Any]:
+    """Return the difference from the same user's previous event, or null for the first one."""
+    return column - sa.func.lag(column).over(partition_by=scope.c.user_id, order_by=time_column)
 
 
 def select_short_stays(scope: sa.CTE) -> EventQuery:
     return _select_shared_stays(scope, Stay.ended_at < Stay.start_at + SHORT_STAY_DURATION)
+
+
+def select_rapid_shares(scope: sa.CTE) -> EventQuery:
+    """Examine the ledger, whose times are the server's: a stay's times are the phone's claim."""
+    interval = _subtract_previous(CreditEntry.created_at, scope, CreditEntry.created_at)
+    return _select_credit_entries(scope, CreditReason.SHARE, interval < RAPID_SHARE_INTERVAL)
 
 
 def select_repeated_takes(scope: sa.CTE) -> EventQuery:
@@ -96,16 +118,15 @@ def select_distant_takes(scope: sa.CTE) -> EventQuery:
 
 def select_impossible_travel(scope: sa.CTE) -> EventQuery:
     """Compare the start of each shared stay with that of the user's previous one."""
-
-    def subtract_previous(column: sa.SQLColumnExpression[Any]) -> sa.ColumnElement[Any]:
-        return column - sa.func.lag(column).over(partition_by=Stay.user_id, order_by=Stay.start_at)
-
-    north_degrees = subtract_previous(Stay.lat)
-    east_degrees = subtract_previous(Stay.lng) * sa.func.cosd(Stay.lat)
+    # Rounded, because PostgreSQL raises an error when the square of a tiny difference underflows.
+    lat, lng = (sa.func.round(degrees * 1e6) / 1e6 for degrees in (Stay.lat, Stay.lng))
+    north_degrees = _subtract_previous(lat, scope, Stay.start_at)
+    east_degrees = _subtract_previous(lng, scope, Stay.start_at) * sa.func.cosd(lat)
     meters = METERS_PER_DEGREE * sa.func.sqrt(
         north_degrees * north_degrees + east_degrees * east_degrees
     )
-    hours = sa.func.date_part("epoch", subtract_previous(Stay.start_at)) / 3600.0
+    interval = _subtract_previous(Stay.start_at, scope, Stay.start_at)
+    hours = sa.func.date_part("epoch", interval) / 3600.0
     reachable_meters = hours * MAX_TRAVEL_KILOMETERS_PER_HOUR * 1000
     is_impossible = meters > sa.func.greatest(MIN_TRAVEL_METERS, reachable_meters)
     return _select_shared_stays(scope, is_impossible).where(Stay.lat.is_not(None))
@@ -122,7 +143,8 @@ def select_deleted_invitees(scope: sa.CTE) -> EventQuery:
 WEEK = timedelta(days=7)
 
 DETECTORS = {
-    FlagKind.SHORT_STAYS: Detector(select_short_stays, 10, WEEK),
+    FlagKind.SHORT_STAYS: Detector(select_short_stays, 10, WEEK, MIN_SHORT_STAY_FRACTION),
+    FlagKind.RAPID_SHARES: Detector(select_rapid_shares, 20, WEEK),
     FlagKind.REPEATED_TAKER: Detector(select_repeated_takes, MIN_REPEATED_TAKE_COUNT, WEEK),
     FlagKind.DISTANT_TAKES: Detector(select_distant_takes, 5, WEEK),
     FlagKind.IMPOSSIBLE_TRAVEL: Detector(select_impossible_travel, 3, WEEK),

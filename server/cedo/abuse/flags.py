@@ -44,6 +44,7 @@ def update_flags(kind: FlagKind, user_ids: Collection[UUID]) -> None:
         sa.select(*columns.values())
         .group_by(events.c.user_id)
         .having(suspicious_count >= detector.min_count)
+        .having(suspicious_count >= sa.func.count() * detector.min_fraction)
     )
     statement = insert(AbuseFlag).from_select(list(columns), findings)
     db.session.execute(

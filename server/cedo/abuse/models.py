@@ -24,6 +24,7 @@ sa.Index(
 
 class FlagKind(StrEnum):
     SHORT_STAYS = "short_stays"
+    RAPID_SHARES = "rapid_shares"
     REPEATED_TAKER = "repeated_taker"
     DISTANT_TAKES = "distant_takes"
     IMPOSSIBLE_TRAVEL = "impossible_travel"

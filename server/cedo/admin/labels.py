@@ -42,6 +42,9 @@ VALUE_LABELS = {
     "refund": LocalizedText(en="Refund", it="Rimborso"),
     "admin": LocalizedText(en="Adjustment by staff", it="Rettifica dello staff"),
     "short_stays": LocalizedText(en="Many very short stays", it="Molte soste brevissime"),
+    "rapid_shares": LocalizedText(
+        en="Spaces shared in quick succession", it="Posti condivisi a raffica"
+    ),
     "repeated_taker": LocalizedText(
         en="Always the same taker", it="Posti presi sempre dallo stesso utente"
     ),
@@ -84,6 +87,7 @@ FIELD_LABELS = {
     "code_field": LocalizedText(en="Code column", it="Colonna del codice"),
     "capacity_field": LocalizedText(en="Capacity column", it="Colonna dei posti"),
     "type_field": LocalizedText(en="Type column", it="Colonna del tipo"),
+    "end_date_field": LocalizedText(en="End date column", it="Colonna della data di fine"),
     "excluded_types": LocalizedText(en="Types to leave out", it="Tipi da escludere"),
     "swap_axes": LocalizedText(
         en="Swap latitude and longitude", it="Inverti latitudine e longitudine"

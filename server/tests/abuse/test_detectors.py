@@ -87,6 +87,33 @@ def test_deleting_short_stays_does_not_hide_them(driver, detect_flags):
     assert summarize_flags(detect_flags()) == [("short_stays", 10, 10)]
 
 
+def test_short_stays_among_as_many_longer_ones_raise_no_flag(driver, detect_flags):
+    share_spaces(driver, 10, minutes=30)
+    share_spaces(driver, 10, minutes=1)
+
+    assert detect_flags() == []
+
+
+def test_backdated_stays_raise_a_flag_for_rapid_shares(driver, clock, detect_flags):
+    car = driver.add_car()
+    for _ in range(3):
+        clock.advance(days=1)
+        for _ in range(8):
+            clock.advance(seconds=1)
+            driver.share_free_space(carId=car["id"], startAt=clock.format_time(hours=-2))
+
+    assert summarize_flags(detect_flags()) == [("rapid_shares", 21, 24)]
+
+
+@pytest.mark.parametrize(("minutes", "expected_kinds"), [(19, ["rapid_shares"]), (20, [])])
+def test_shares_are_rapid_under_20_minutes(driver, clock, detect_flags, minutes, expected_kinds):
+    for _ in range(3):
+        clock.advance(days=1)
+        share_spaces(driver, 8, minutes=minutes)
+
+    assert [flag.kind for flag in detect_flags()] == expected_kinds
+
+
 def test_repeated_taker_flags_the_sharer_and_names_the_taker(driver, seeker, detect_flags):
     share_spaces(driver, 15, minutes=200, taker=seeker)
 
@@ -134,6 +161,13 @@ def test_milano_to_roma_in_three_hours_raises_no_flag(driver, detect_flags):
         share_spaces(driver, 1, minutes=180, **position)
 
     assert detect_flags() == []
+
+
+def test_positions_whose_squared_distance_underflows_do_not_stop_the_scan(driver, detect_flags):
+    share_spaces(driver, 5, minutes=1, lat=0, lng=0)
+    share_spaces(driver, 5, minutes=1, lat=1e-200, lng=1e-200)
+
+    assert summarize_flags(detect_flags()) == [("short_stays", 10, 10)]
 
 
 def test_eight_invitations_in_a_day_raise_a_flag(driver, invite_user, detect_flags):
@@ -214,7 +248,7 @@ def test_scan_runs_no_query_per_user(app, clock):
     with record_statements() as statements:
         entry_count = scan_new_credit_entries()
 
-    assert (entry_count, len(statements)) == (20, 10)
+    assert (entry_count, len(statements)) == (20, 11)
 
 
 def test_scan_reads_each_entry_once(driver, detect_flags):

@@ -3,6 +3,7 @@
 {% macro describe_evidence(flag) -%}
   {% set texts = {
     "short_stays": ("{count} of {total} shared stays lasted under 5 minutes", "{count} soste condivise su {total} sono durate meno di 5 minuti"),
+    "rapid_shares": ("{count} of {total} share credits came within 20 minutes of the previous one", "{count} crediti di condivisione su {total} sono arrivati entro 20 minuti dal precedente"),
     "repeated_taker": ("{count} of {total} taken spaces went to a recurring taker", "{count} posti presi su {total} sono andati a un utente ricorrente"),
     "distant_takes": ("{count} of {total} spaces were taken from over 1 km away", "{count} posti su {total} sono stati presi da oltre 1 km"),
     "impossible_travel": ("{count} of {total} shared stays were out of reach at 250 km/h", "{count} soste condivise su {total} erano irraggiungibili a 250 km/h"),
