@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
@@ -72,3 +73,5 @@ class RestrictedZone(PolygonMixin, ImportedRow):
     __table_args__ = (create_bounds_index("ix_restricted_zones_bounds"),)
 
     type: Mapped[str | None]
+    # The last day on which it applies. Null if the file states none.
+    valid_until: Mapped[date | None]

@@ -5,6 +5,7 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
+from cedo.core.clock import get_today
 from cedo.core.geometry import Position
 from cedo.geodata import sources
 from cedo.geodata.models import RestrictedZone, SourceKind
@@ -18,17 +19,25 @@ from cedo.geodata.reader import (
     read_features,
 )
 from cedo.geodata.reader.fields import format_names, normalize_field_name
+from cedo.geodata.reader.values import parse_date
 
 TYPE_PATTERNS = [
     "tipo|type",
     "tipologia|tipo(zona|area|ztl)|(zone|area)type",
     "categoria|category",
 ]
+END_DATE_PATTERNS = [
+    "(data)?finevalidita|val(idita)?fine|validuntil|validto",
+    "datafine|(data)?scadenza|enddate",
+]
+# Exports write an empty date as 1899-12-30, 1900-01-01 or 1970-01-01.
+MIN_END_YEAR = 1971
 
 
 def list_containing_zones(position: Position) -> list[RestrictedZone]:
-    """Return the zones that contain `position`, smallest first, each name and type once."""
-    zones = find_intersecting(sa.select(RestrictedZone), RestrictedZone, position)
+    """Return the valid zones that contain `position`, smallest first, each name and type once."""
+    is_valid = RestrictedZone.valid_until.is_(None) | (RestrictedZone.valid_until >= get_today())
+    zones = find_intersecting(sa.select(RestrictedZone).where(is_valid), RestrictedZone, position)
     zones.sort(key=lambda zone: (zone.geometry.area, zone.name))
     return list({(zone.name.casefold(), zone.type): zone for zone in zones}.values())
 
@@ -48,7 +57,7 @@ def import_restricted_zones(
         input_file.name,
         GeometryKind.POLYGON,
         input_file.options,
-        {"type": Field(TYPE_PATTERNS, type_field)},
+        {"type": Field(TYPE_PATTERNS, type_field), "end_date": Field(END_DATE_PATTERNS)},
     )
     features = filter_by_type(file.features, included_types, excluded_types)
 
@@ -87,11 +96,16 @@ def filter_by_type(
 
 
 def build_zone(source_id: UUID, feature: Feature) -> RestrictedZone:
-    zone_type = feature.attributes["type"]
+    zone_type, end_text = feature.attributes["type"], feature.attributes["end_date"]
+    # A zone whose end is unreadable, such as "permanente", keeps its warning.
+    end_date = parse_date(end_text or "")
     return RestrictedZone(
-        id=sources.derive_row_id(source_id, feature.name, zone_type, feature.geometry.wkb_hex),
+        id=sources.derive_row_id(
+            source_id, feature.name, zone_type, end_text, feature.geometry.wkb_hex
+        ),
         source_id=source_id,
         name=feature.name,
         type=zone_type,
+        valid_until=end_date if end_date and end_date.year >= MIN_END_YEAR else None,
         geometry=feature.geometry,
     )

@@ -46,6 +46,7 @@ def upgrade() -> None:
         "restricted_zones",
         *build_imported_row_columns(),
         sa.Column("type", sa.Text()),
+        sa.Column("valid_until", sa.Date()),
         sa.Column("geometry_wkb", sa.LargeBinary(), nullable=False),
         *build_coordinate_columns("min_lng", "min_lat", "max_lng", "max_lat"),
     )

@@ -65,6 +65,28 @@ def test_exclude_type_option_removes_previously_imported_zones(driver, import_zo
     assert list_names(driver, **IN_ALL_ZONES) == ["Duomo", "Centro"]
 
 
+@pytest.mark.parametrize(
+    ("end_date", "expected_names"),
+    [
+        ("2027-02-28 00:00:00+01", []),
+        ("28/02/2027", []),
+        ("01/03/2027", ["Centro"]),
+        ("", ["Centro"]),
+        ("permanente", ["Centro"]),
+        ("31/02/2020", ["Centro"]),
+        ("1899-12-30", ["Centro"]),
+    ],
+)
+def test_zone_is_listed_until_its_end_date(
+    driver, run_command, write_file, end_date, expected_names
+):
+    path = write_file("zones.csv", "nome;val_fine;wkt", f"Centro;{end_date};{CENTER_WITH_HOLE}")
+
+    run_command("import-restricted-zones", path, "--city=Milano")
+
+    assert list_names(driver, **IN_ALL_ZONES) == expected_names
+
+
 def test_reports_excluded_count(import_zones):
     assert "Excluded by type: 2." in import_zones("--type", "ZTL").output
 

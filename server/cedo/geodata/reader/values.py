@@ -4,6 +4,8 @@ import re
 import reprlib
 import unicodedata
 from collections.abc import Iterable
+from contextlib import suppress
+from datetime import date
 
 from cedo.geodata.reader.types import GeodataFileError
 
@@ -15,6 +17,10 @@ GROUPED_NUMBER = re.compile(r"[+-]?\d{1,3}((\.\d{3})+,|(,\d{3})+\.)\d+")
 NON_FINAL_SEPARATOR = re.compile(r"[.,](?=\d+[.,])")
 GROUPED_INTEGER = re.compile(r"[1-9]\d{0,2}([.,]\d{3})+")
 UNAMBIGUOUS_GROUP_SEPARATOR = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
+DATE_PATTERNS = [
+    re.compile(r"(?P<year>\d{4})[-/](?P<month>\d{1,2})[-/](?P<day>\d{1,2})(?!\d)"),
+    re.compile(r"(?P<day>\d{1,2})[-/.](?P<month>\d{1,2})[-/.](?P<year>\d{4})(?!\d)"),
+]
 
 
 def normalize_text(text: str) -> str:
@@ -35,6 +41,15 @@ def parse_number(text: str, field_name: str) -> float:
     if not UNGROUPED_NUMBER.fullmatch(digits):
         raise GeodataFileError(f"{field_name} must be a decimal number, got {reprlib.repr(text)}")
     return float(digits.replace(",", "."))
+
+
+def parse_date(text: str) -> date | None:
+    """Return the date at the start of `text`, such as 2020-12-31 or 31/12/2020, or else None."""
+    for pattern in DATE_PATTERNS:
+        if match := pattern.match(text):
+            with suppress(ValueError):
+                return date(int(match["year"]), int(match["month"]), int(match["day"]))
+    return None
 
 
 def has_digit_grouping(texts: Iterable[str]) -> bool:
