@@ -72,7 +72,7 @@ class Stay(Model):
     # Null when no backup push is pending.
     backup_push_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
-    # A null position does not imply it: a deleted stay keeps its space row until retention.
+    # A null position does not imply it: a deleted stay keeps a taken space until retention.
     retention_applied: Mapped[bool] = mapped_column(server_default=sa.false(), default=False)
 
     space: Mapped[SharedSpace | None] = relationship(lazy="joined", passive_deletes=True)

@@ -69,10 +69,15 @@ def infer_departure(space: SharedSpace, sharer: User, left_by: datetime) -> None
 
 
 def withdraw_space(space: SharedSpace, sharer: User) -> None:
-    """Follow the deletion of the stay."""
+    """Follow the deletion of the stay, whose position the row holds too.
+
+    A taken space stays until retention: it is also the taker's record, and evidence of abuse.
+    """
+    if space.state is SpaceState.TAKEN:
+        return
     with change_space(space, sharer):
-        if space.state is not SpaceState.TAKEN:
-            close_space(space, SpaceState.LAPSED)
+        close_space(space, SpaceState.LAPSED)
+    db.session.delete(space)
 
 
 def delete_spaces(condition: sa.ColumnElement[bool]) -> None:

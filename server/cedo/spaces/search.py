@@ -94,7 +94,10 @@ def get_visible_space(space_id: UUID) -> PublicSpace:
 
 
 def describe_space(space_id: UUID) -> PublicSpace:
-    return describe_spaces([space_id])[0]
+    spaces = describe_spaces([space_id])
+    if not spaces:
+        raise SpaceNotFoundError(f"space_id {space_id} was deleted during the request")
+    return spaces[0]
 
 
 def describe_spaces(space_ids: Collection[UUID]) -> list[PublicSpace]:

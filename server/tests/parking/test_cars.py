@@ -71,6 +71,14 @@ def test_late_retry_does_not_restore_a_deleted_car(driver):
     assert driver.get("/cars").json["items"] == []
 
 
+def test_deleted_car_keeps_no_details(driver):
+    driver.delete(f"/cars/{driver.add_car(colour='red')['id']}")
+
+    [car] = driver.get("/me/export").json["cars"]
+
+    assert (car["nickname"], car["plate"], car["colour"]) == ("", "", None)
+
+
 def test_repeated_deletion_succeeds(driver):
     path = f"/cars/{driver.add_car()['id']}"
 

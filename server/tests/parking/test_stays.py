@@ -139,6 +139,29 @@ def test_late_retry_does_not_restore_a_deleted_stay(driver):
     assert driver.get("/stays").json["items"] == []
 
 
+def test_deleted_stay_keeps_no_position(driver):
+    driver.delete(f"/stays/{driver.park_car()['id']}")
+
+    [stay] = driver.get("/me/export").json["stays"]
+
+    assert (stay["lat"], stay["lng"]) == (None, None)
+
+
+def test_deleted_stay_keeps_no_position_in_its_space(driver):
+    driver.delete(f"/stays/{driver.park_car()['id']}")
+
+    assert driver.get("/me/export").json["sharedSpaces"] == []
+
+
+def test_deleted_stay_leaves_the_record_of_its_taker(driver, seeker):
+    stay = driver.end_stay(driver.park_car())
+    seeker.take_space(stay["spaceId"])
+
+    driver.delete(f"/stays/{stay['id']}")
+
+    assert seeker.take_space(stay["spaceId"]).json["state"] == "taken"
+
+
 def test_repeated_deletion_succeeds(driver):
     path = f"/stays/{driver.park_car()['id']}"
 

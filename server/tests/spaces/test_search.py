@@ -1,5 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
+from cedo.spaces.errors import SpaceNotFoundError
+from cedo.spaces.search import describe_space
 from tests.support.database import record_statements
 
 
@@ -42,3 +46,8 @@ def test_search_runs_one_query_after_authentication(driver, seeker):
         seeker.list_spaces()
 
     assert len(statements) == 2
+
+
+def test_space_that_is_deleted_before_it_is_described_is_not_found(app):
+    with pytest.raises(SpaceNotFoundError):
+        describe_space(uuid4())
