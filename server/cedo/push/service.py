@@ -1,8 +1,9 @@
+from functools import partial
 from uuid import UUID
 
 import sqlalchemy as sa
 
-from cedo.core.database import db
+from cedo.core.database import db, run_after_commit
 from cedo.push.models import Platform, PushToken
 from cedo.push.sender import get_push_sender
 from cedo.users.tokens import Caller
@@ -22,7 +23,7 @@ def register_push_token(caller: Caller, token: str, platform: Platform) -> None:
         session_token_id=caller.session_token_id,
     )
     db.session.add(push_token)
-    get_push_sender().register(push_token)
+    run_after_commit(partial(get_push_sender().register, push_token))
 
 
 def list_push_tokens(user_id: UUID) -> list[PushToken]:

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 
@@ -106,6 +107,14 @@ def test_device_token_is_registered_with_the_sender(driver, push_sender):
     driver.put("/me/push-token", json={"token": "device-token", "platform": "ios"})
 
     assert push_sender.registered_tokens == ["device-token"]
+
+
+def test_device_token_is_stored_when_the_sender_fails(driver, push_sender):
+    push_sender.register = Mock(side_effect=ConnectionError)
+
+    response = driver.put("/me/push-token", json={"token": "device-token", "platform": "ios"})
+
+    assert (response.status_code, len(list_push_tokens(driver.id))) == (204, 1)
 
 
 def test_device_token_moves_to_the_account_that_registered_it_last(driver, seeker):
