@@ -13,6 +13,8 @@ from tests.support.clients import Driver, IsolatedClient
 from tests.support.clock import FakeClock
 from tests.support.database import delete_all_rows
 
+pytest_plugins = ["tests.support.browser", "tests.support.full_account"]
+
 
 def pytest_sessionstart():
     try:

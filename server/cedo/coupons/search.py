@@ -56,7 +56,7 @@ def get_coupon(coupon_id: UUID) -> Coupon:
 
 def list_nearby_businesses(center: Position) -> list[NearbyBusinessResponse]:
     """Return the nearest businesses that have a redeemable coupon, each with those coupons."""
-    is_redeemable = _is_offered() & Coupon.stock.is_distinct_from(0)
+    is_redeemable = build_redeemable_condition()
     has_coupon = sa.exists().where(Coupon.business_id == Business.id, is_redeemable)
     businesses = db.session.scalars(
         restrict_to_nearby(sa.select(Business).where(Business.active, has_coupon), Business),
@@ -78,6 +78,11 @@ def list_nearby_businesses(center: Position) -> list[NearbyBusinessResponse]:
         for business in businesses
         if business.id in coupons_by_business_id
     ]
+
+
+def build_redeemable_condition() -> sa.ColumnElement[bool]:
+    """Return the condition that a coupon is active, unexpired and in stock."""
+    return _is_offered() & Coupon.stock.is_distinct_from(0)
 
 
 def _is_offered() -> sa.ColumnElement[bool]:

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
+from cedo.core.batches import delete_batch
 from cedo.core.clock import get_now, get_today
 from cedo.core.database import db
 from cedo.core.tasks import BATCH_SIZE, PeriodicTask
@@ -37,20 +38,12 @@ def refund_cancelled_redemptions() -> int:
 
 def delete_old_redemptions() -> int:
     is_old = Coupon.valid_until < get_today() - REDEMPTION_RETENTION_AFTER_EXPIRY
-    return _delete_batch(Redemption, Redemption.coupon.has(is_old) & ~Redemption.refund_due)
+    return len(delete_batch(Redemption.id, Redemption.coupon.has(is_old) & ~Redemption.refund_due))
 
 
 def delete_old_coupon_requests() -> int:
     is_old = CouponRequest.decided_at < get_now() - REQUEST_RETENTION_AFTER_DECISION
-    return _delete_batch(CouponRequest, is_old)
-
-
-def _delete_batch(
-    model: type[Redemption | CouponRequest], condition: sa.ColumnElement[bool]
-) -> int:
-    ids = sa.select(model.id).where(condition).limit(BATCH_SIZE).with_for_update(skip_locked=True)
-    statement = sa.delete(model).where(model.id.in_(ids)).returning(model.id)
-    return len(db.session.scalars(statement).all())
+    return len(delete_batch(CouponRequest.id, is_old))
 
 
 PERIODIC_TASKS = [

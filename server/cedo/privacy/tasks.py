@@ -5,6 +5,7 @@ from datetime import timedelta
 import sqlalchemy as sa
 
 from cedo.auth.models import SignInCode
+from cedo.core.batches import delete_batch, lock_batch
 from cedo.core.clock import get_now
 from cedo.core.database import db
 from cedo.core.events import disconnect_socket
@@ -49,39 +50,23 @@ def delete_expired_rate_limit_hits() -> int:
 
 
 def revoke_expired_session_tokens() -> int:
-    token_ids = _lock_expired_rows(SessionToken)
+    is_expired = SessionToken.expires_at <= get_now()
+    token_ids = lock_batch(SessionToken.id, is_expired, SessionToken.expires_at)
     revoke_tokens(SessionToken.id.in_(token_ids))
     return len(token_ids)
 
 
 def delete_stale_socket_connections() -> int:
     """Delete the rows that a killed process left. A client that is still connected reconnects."""
-    stale_ids = (
-        sa.select(SocketConnection.socket_id)
-        .where(SocketConnection.connected_at <= get_now() - MAX_SOCKET_AGE)
-        .limit(BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    socket_ids = db.session.scalars(
-        sa.delete(SocketConnection)
-        .where(SocketConnection.socket_id.in_(stale_ids))
-        .returning(SocketConnection.socket_id)
-    ).all()
+    is_stale = SocketConnection.connected_at <= get_now() - MAX_SOCKET_AGE
+    socket_ids = delete_batch(SocketConnection.socket_id, is_stale, SocketConnection.connected_at)
     for socket_id in socket_ids:
         disconnect_socket(socket_id)
     return len(socket_ids)
 
 
 def _delete_expired_rows(model: type[SignInCode | RateLimitHit]) -> int:
-    row_ids = _lock_expired_rows(model)
-    db.session.execute(sa.delete(model).where(model.id.in_(row_ids)))
-    return len(row_ids)
-
-
-def _lock_expired_rows(model: type[SignInCode | RateLimitHit | SessionToken]) -> list[object]:
-    """Return the ids of one batch."""
-    query = sa.select(model.id).where(model.expires_at <= get_now()).order_by(model.expires_at)
-    return list(db.session.scalars(query.limit(BATCH_SIZE).with_for_update(skip_locked=True)))
+    return len(delete_batch(model.id, model.expires_at <= get_now(), model.expires_at))
 
 
 PERIODIC_TASKS = [

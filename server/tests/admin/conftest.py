@@ -4,7 +4,6 @@ import pytest
 
 from cedo.admin.staff import add_staff_member
 from cedo.core.database import db
-from tests.support.browser import *  # noqa: F403
 from tests.support.console import STAFF_EMAIL, ConsoleClient, read_code
 
 DESKTOP_VIEWPORT = {"width": 1360, "height": 860}

@@ -1,14 +1,11 @@
 import pytest
-import sqlalchemy as sa
 
-from cedo.core.database import db
-from cedo.core.locales import Locale
 from cedo.core.mail import MailUnavailableError
 from cedo.coupons.counter import issue_counter_link
-from cedo.coupons.coupon_requests import CouponRequestFields, submit_request
-from cedo.coupons.models import Business, BusinessCategory, Coupon, CouponRequest
+from cedo.coupons.models import Business, Coupon
 from tests.support.console import read_text
-from tests.support.coupons import add_business
+from tests.support.coupons import add_business, add_coupon_request
+from tests.support.database import count_rows
 
 COUPON_FIELDS = {"title": "Caffè", "credit_cost": "3", "valid_until": "2027-03-31"}
 FIELDS = {
@@ -24,23 +21,7 @@ FIELDS = {
 
 @pytest.fixture
 def path(app):
-    fields = CouponRequestFields(
-        business_name="Bar Demo",
-        category=BusinessCategory.RESTAURANT,
-        address="Via Demo 1, Milano",
-        contact_name="Demo",
-        contact_email="bar@example.com",
-        contact_phone="",
-        offer_title="Caffè",
-        offer_terms="",
-        locale=Locale.IT,
-    )
-    submit_request(fields, "127.0.0.1")
-    return f"/admin/requests/{db.session.scalar(sa.select(CouponRequest.id))}"
-
-
-def count_rows(model):
-    return db.session.scalar(sa.select(sa.func.count()).select_from(model))
+    return f"/admin/requests/{add_coupon_request().id}"
 
 
 def test_decline_mails_the_reason(staff, path, received_emails):

@@ -2,7 +2,6 @@ import pytest
 
 from cedo.core.database import db
 from cedo.coupons.counter import issue_counter_link
-from tests.support.browser import *  # noqa: F403
 from tests.support.coupons import add_coupon, redeem_coupon
 
 

@@ -80,13 +80,13 @@ def test_deactivation_during_redemptions_leaves_nobody_debited(app, run_tasks):
     coupon_id, business_id = coupon.id, coupon.business_id
     buyers = create_buyers(app, 6)
 
-    def deactivate():
+    def commit_deactivation():
         with app.app_context():
             deactivate_business(lock_business(business_id))
             db.session.commit()
 
     run_concurrently(
-        [*(partial(post_redemption, buyer, coupon_id) for buyer in buyers), deactivate]
+        [*(partial(post_redemption, buyer, coupon_id) for buyer in buyers), commit_deactivation]
     )
     run_tasks()
 

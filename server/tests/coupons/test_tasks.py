@@ -2,16 +2,14 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
-import sqlalchemy as sa
 
-from cedo.core.database import db
-from cedo.core.locales import Locale
 from cedo.coupons.businesses import activate_business, deactivate_business
 from cedo.coupons.counter import CodeStatus, use_code
-from cedo.coupons.coupon_requests import CouponRequestFields, decline_request, submit_request
-from cedo.coupons.models import BusinessCategory, CouponRequest, Redemption
+from cedo.coupons.coupon_requests import decline_request
+from cedo.coupons.models import CouponRequest, Redemption
 from tests.support.clients import read_events
-from tests.support.coupons import add_coupon, redeem_coupon
+from tests.support.coupons import add_coupon, add_coupon_request, redeem_coupon
+from tests.support.database import count_rows
 
 
 @pytest.fixture
@@ -26,23 +24,7 @@ def code(driver, coupon):
 
 @pytest.fixture
 def coupon_request(app):
-    fields = CouponRequestFields(
-        business_name="Bar Demo",
-        category=BusinessCategory.RESTAURANT,
-        address="Via Plinio 39, Milano",
-        contact_name="Owner",
-        contact_email="bar@example.com",
-        contact_phone="",
-        offer_title="Coffee",
-        offer_terms="",
-        locale=Locale.IT,
-    )
-    submit_request(fields, "127.0.0.1")
-    return db.session.scalars(sa.select(CouponRequest)).one()
-
-
-def count_rows(model):
-    return db.session.scalar(sa.select(sa.func.count()).select_from(model))
+    return add_coupon_request()
 
 
 @pytest.mark.usefixtures("code")

@@ -8,15 +8,12 @@ from cedo.push.models import PushToken
 from cedo.spaces.models import SharedSpace
 from cedo.users.models import SessionToken, SocketConnection
 from tests.support.clients import read_events, read_json
+from tests.support.database import count_rows
 from tests.support.full_account import POSITION
 from tests.support.sign_in import request_code
 from tests.support.storage_scan import dump_tables, find_values
 
 pytestmark = pytest.mark.usefixtures("catalogue")
-
-
-def count_rows(model):
-    return db.session.scalar(sa.select(sa.func.count()).select_from(model))
 
 
 def read_location(driver, stay):

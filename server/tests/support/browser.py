@@ -1,4 +1,4 @@
-"""Fixtures that drive the app's pages in Chromium. Import all of them into a conftest.py."""
+"""Fixtures that drive the app's pages in Chromium."""
 
 import shutil
 import threading
@@ -9,8 +9,6 @@ from werkzeug.serving import make_server
 
 TIMEOUT_MS = 30_000
 PHONE_VIEWPORT = {"width": 390, "height": 844}
-
-__all__ = ["browser", "live_server_url", "open_page", "page"]
 
 
 @pytest.fixture(scope="module")

@@ -3,11 +3,14 @@
 from datetime import date
 from uuid import uuid4
 
+import sqlalchemy as sa
+
 from cedo.core.database import db
 from cedo.core.locales import Locale
 from cedo.coupons.businesses import BusinessFields, create_business
+from cedo.coupons.coupon_requests import CouponRequestFields, submit_request
 from cedo.coupons.coupons import CouponFields, create_coupon
-from cedo.coupons.models import BusinessCategory
+from cedo.coupons.models import BusinessCategory, CouponRequest
 from cedo.credits.models import CreditReason
 from cedo.credits.service import add_credit_entry
 from cedo.users.service import lock_users
@@ -40,6 +43,23 @@ def add_coupon(business=None, **fields):
     coupon = create_coupon(business or add_business(), CouponFields(**{**COUPON_FIELDS, **fields}))
     db.session.commit()
     return coupon
+
+
+def add_coupon_request():
+    fields = CouponRequestFields(
+        business_name="Bar Demo",
+        category=BusinessCategory.RESTAURANT,
+        address="Via Demo 1, Milano",
+        contact_name="Demo",
+        contact_email="bar@example.com",
+        contact_phone="",
+        offer_title="Caffè",
+        offer_terms="",
+        locale=Locale.IT,
+    )
+    submit_request(fields, "127.0.0.1")
+    db.session.commit()
+    return db.session.scalars(sa.select(CouponRequest)).one()
 
 
 def grant_credits(driver, amount):

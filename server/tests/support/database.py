@@ -26,3 +26,7 @@ def record_statements():
         yield statements
     finally:
         sa.event.remove(sa.Engine, "before_cursor_execute", record_statement)
+
+
+def count_rows(model):
+    return db.session.scalar(sa.select(sa.func.count()).select_from(model))

@@ -1,7 +1,4 @@
-"""An account that has used every feature, so that it has rows in every personal table.
-
-Import the fixtures into a conftest.py with `import *`.
-"""
+"""An account that has used every feature, so that it has rows in every personal table."""
 
 from dataclasses import dataclass
 from uuid import UUID, uuid4
@@ -31,8 +28,6 @@ NICKNAME = "Multipla"
 STREET = "Via Riservata"
 PUSH_TOKEN = "device-token-of-full-account"
 ADJUSTMENT_REASON = "Goodwill after a support call"
-
-__all__ = ["account", "catalogue"]
 
 
 class InvitedDriver(Driver):

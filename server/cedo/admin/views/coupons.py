@@ -16,10 +16,10 @@ from cedo.admin.models import AuditAction
 from cedo.admin.notices import flash_success
 from cedo.admin.paging import fetch_numbered_page, get_selected_tab, match_search
 from cedo.admin.rendering import get_row, redirect_to, render_form
-from cedo.core.clock import get_today
 from cedo.coupons.coupons import lock_coupon, update_coupon
 from cedo.coupons.errors import EditConflictError, StockChangedError
 from cedo.coupons.models import Business, Coupon
+from cedo.coupons.search import build_redeemable_condition
 
 blueprint = Blueprint("coupons", __name__)
 
@@ -40,12 +40,7 @@ def list_coupons() -> str:
         .where(match_search(Coupon.title, Business.name))
         .order_by(Coupon.created_at.desc(), Coupon.id)
     )
-    is_available = sa.and_(
-        Business.active,
-        Coupon.active,
-        Coupon.valid_until >= get_today(),
-        Coupon.stock.is_distinct_from(0),
-    )
+    is_available = Business.active & build_redeemable_condition()
     if tab is not CouponTab.ALL:
         query = query.where(is_available if tab is CouponTab.AVAILABLE else ~is_available)
     return render_template("admin/coupons.html", page=fetch_numbered_page(query), tab=tab)

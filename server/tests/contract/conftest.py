@@ -1,1 +1,0 @@
-from tests.support.full_account import *  # noqa: F403
