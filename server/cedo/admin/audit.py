@@ -30,7 +30,10 @@ def record_action(
             action=action,
             subject=subject,
             user_id=user_id,
-            changes=[[name, _serialize(old), _serialize(new)] for name, old, new in changes or []],
+            changes=[
+                [name, _serialize_value(old), _serialize_value(new)]
+                for name, old, new in changes or []
+            ],
             created_at=get_now(),
         )
     )
@@ -42,5 +45,5 @@ def list_changes(row: object, new_values: Mapping[str, object]) -> list[Change]:
     return [(name, old, new) for name, old, new in changes if old != new]
 
 
-def _serialize(value: object) -> str | int | None:
+def _serialize_value(value: object) -> str | int | None:
     return value if value is None or isinstance(value, int) else str(value)

@@ -61,6 +61,8 @@ class Label(NamedTuple):
 @dataclass(frozen=True)
 class Drawing:
     paths: list[Path]
+    # The number of shapes of which `paths` is a sample.
+    total_count: int
     labels: list[Label]
     # The category of each colour index.
     categories: list[str]
@@ -72,10 +74,8 @@ class Drawing:
     height: int = HEIGHT_PIXELS
 
 
-def draw_shapes(shapes: Sequence[Shape]) -> Drawing | None:
+def draw_shapes(shapes: Sequence[Shape], total_count: int) -> Drawing:
     """Fit the shapes into the picture, north up, the largest at the back."""
-    if not shapes:
-        return None
     shapes = sorted(shapes, key=lambda shape: -shape.geometry.area)
     geometries = numpy.array([shape.geometry for shape in shapes])
     min_lng, min_lat, max_lng, max_lat = shapely.total_bounds(geometries)
@@ -103,6 +103,7 @@ def draw_shapes(shapes: Sequence[Shape]) -> Drawing | None:
             )
             for shape, geometry in pairs
         ],
+        total_count=total_count,
         labels=_build_labels(pairs) if len(pairs) <= MAX_LABELLED_SHAPE_COUNT else [],
         categories=categories,
         center=center,

@@ -3,19 +3,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-import shapely
-import sqlalchemy as sa
-
-from cedo.admin.drawing import Shape
-from cedo.admin.formatting import format_euros
 from cedo.admin.models import PendingUpload, UploadKind
-from cedo.core.database import db
 from cedo.geodata import sources
 from cedo.geodata.car_parks import import_car_parks
-from cedo.geodata.models import CarPark, RestrictedZone, SourceKind
+from cedo.geodata.models import SourceKind
 from cedo.geodata.reader import InputFile, ReadOptions
 from cedo.geodata.restricted_zones import import_restricted_zones
-from cedo.payments.models import PaymentZone
 from cedo.payments.zone_import import import_zones, read_zones
 from cedo.payments.zones import TariffSettings
 
@@ -68,23 +61,6 @@ def import_upload(upload: PendingUpload) -> ImportSummary:
     }
     source_id = sources.derive_source_id(SourceKind(upload.kind), upload.city, source_name)
     return ImportSummary(source_id, counts, result.field_names)
-
-
-def list_shapes(kind: UploadKind, target_id: str | UUID) -> list[Shape]:
-    """Return what is stored for a payment city or a data set."""
-    if kind is UploadKind.PAYMENT_ZONES:
-        zones = db.session.scalars(sa.select(PaymentZone).where(PaymentZone.city_id == target_id))
-        return [
-            Shape(
-                zone.name, zone.geometry, f"{format_euros(zone.rate_per_hour_cents)}/h", zone.code
-            )
-            for zone in zones
-        ]
-    if kind is UploadKind.CAR_PARKS:
-        car_parks = db.session.scalars(sa.select(CarPark).filter_by(source_id=target_id))
-        return [Shape(row.name, shapely.Point(row.lng, row.lat)) for row in car_parks]
-    restricted_zones = db.session.scalars(sa.select(RestrictedZone).filter_by(source_id=target_id))
-    return [Shape(zone.name, zone.geometry, zone.type or "") for zone in restricted_zones]
 
 
 def _import_payment_zones(

@@ -64,7 +64,8 @@ def list_days(day_count: int) -> list[date]:
 
 
 def get_daily_counts(days: list[date]) -> dict[Metric, list[int]]:
-    stored_totals = db.session.scalars(sa.select(DailyTotal).where(DailyTotal.day >= days[0]))
+    is_finished = DailyTotal.day.between(days[0], get_today() - FINISHED_DAY_AGE)
+    stored_totals = db.session.scalars(sa.select(DailyTotal).where(is_finished))
     counts_by_day = {total.day: total.counts for total in stored_totals}
     first_unstored_day = next(day for day in days if day not in counts_by_day)
     counts_by_day = _count_rows(first_unstored_day, days[-1]) | counts_by_day

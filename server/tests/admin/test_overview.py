@@ -53,6 +53,16 @@ def test_stay_that_syncs_a_day_late_is_counted(driver, clock, run_tasks):
     assert get_daily_counts(list_days(2))[Metric.STAYS] == [1, 0]
 
 
+def test_today_is_counted_live_after_the_clock_moves_back(driver, clock, run_tasks):
+    clock.advance(days=3)
+    run_tasks()
+    clock.advance(days=-3)
+
+    driver.park_car()
+
+    assert get_daily_counts(list_days(2))[Metric.STAYS] == [0, 1]
+
+
 def test_overview_counts_what_awaits_action(staff):
     add_console_rows(3)
 

@@ -53,6 +53,20 @@ def test_no_page_shows_a_plate_or_an_address_of_a_driver(staff):
     assert (PLATE in pages, "driver-" in pages) == (False, False)
 
 
+def test_no_page_needs_the_commandfor_attribute(staff):
+    assert [path for path in add_console_rows(2) if "commandfor" in staff.get(path).text] == []
+
+
+@pytest.mark.parametrize("section", ["cities", "map-data"])
+def test_large_data_set_is_drawn_as_a_sample(staff, monkeypatch, section):
+    monkeypatch.setattr("cedo.admin.shapes.MAX_SHAPE_COUNT", 4)
+    path = next(path for path in add_console_rows(5) if path.startswith(f"/admin/{section}/"))
+
+    response = staff.get(path)
+
+    assert "A sample of 4 out of 5" in read_text(response)
+
+
 def test_list_is_paged_by_25(staff):
     add_console_rows(30)
 

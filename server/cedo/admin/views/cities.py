@@ -3,13 +3,12 @@ from flask import Blueprint, render_template
 from werkzeug import Response
 
 from cedo.admin.audit import record_action
-from cedo.admin.drawing import draw_shapes
 from cedo.admin.forms.tariffs import PatronDayForm, format_patron_day, parse_patron_day
-from cedo.admin.imports import list_shapes
 from cedo.admin.models import AuditAction, UploadKind
 from cedo.admin.notices import flash_success
 from cedo.admin.paging import fetch_numbered_page, match_search
 from cedo.admin.rendering import get_row, redirect_to, render_form
+from cedo.admin.shapes import draw_stored_rows
 from cedo.core.database import db
 from cedo.core.errors import NotFoundError
 from cedo.payments.models import PaymentCity, PaymentZone
@@ -67,7 +66,7 @@ def show_city(city_id: str) -> Response:
         "admin/city.html",
         form,
         city=city,
-        drawing=draw_shapes(list_shapes(UploadKind.PAYMENT_ZONES, city_id)),
+        drawing=draw_stored_rows(UploadKind.PAYMENT_ZONES, city_id),
         page=fetch_numbered_page(select_searched_zones(city_id)),
     )
 

@@ -7,12 +7,11 @@ from flask import Blueprint, render_template
 from werkzeug import Response
 
 from cedo.admin.audit import record_action
-from cedo.admin.drawing import draw_shapes
-from cedo.admin.imports import list_shapes
 from cedo.admin.models import AuditAction, UploadKind
 from cedo.admin.notices import flash_success
 from cedo.admin.paging import fetch_numbered_page, match_search
 from cedo.admin.rendering import get_row, redirect_to
+from cedo.admin.shapes import draw_stored_rows
 from cedo.core.database import db
 from cedo.core.errors import NotFoundError
 from cedo.geodata.models import CarPark, GeodataSource, RestrictedZone, SourceKind
@@ -54,7 +53,7 @@ def show_data_set(source_id: UUID) -> str:
     return render_template(
         "admin/data_set.html",
         source=source,
-        drawing=draw_shapes(list_shapes(UploadKind(source.kind), source_id)),
+        drawing=draw_stored_rows(UploadKind(source.kind), source_id),
         page=fetch_numbered_page(rows.order_by(model.name, model.id)),
     )
 

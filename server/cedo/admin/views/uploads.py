@@ -10,13 +10,13 @@ from werkzeug import Response
 from werkzeug.utils import secure_filename
 
 from cedo.admin.audit import record_action
-from cedo.admin.drawing import draw_shapes
 from cedo.admin.formatting import format_label
 from cedo.admin.forms.uploads import DataSetUploadForm, ReadOptionsForm, ZoneUploadForm
-from cedo.admin.imports import import_upload, list_shapes
+from cedo.admin.imports import import_upload
 from cedo.admin.models import AuditAction, PendingUpload, UploadKind
 from cedo.admin.notices import flash_success
 from cedo.admin.rendering import get_row, redirect_to, render_form
+from cedo.admin.shapes import draw_stored_rows
 from cedo.core.clock import get_now
 from cedo.core.database import db
 from cedo.geodata.reader import MAX_FILE_BYTES, MAX_NAME_LENGTH, GeodataFileError
@@ -76,8 +76,8 @@ def preview_upload(upload_id: UUID) -> Response:
     preview: dict[str, Any]
     try:
         summary = import_upload(upload)
-        shapes = list_shapes(upload.kind, summary.target_id)
-        preview = {"summary": summary, "drawing": draw_shapes(shapes)}
+        drawing = draw_stored_rows(upload.kind, summary.target_id)
+        preview = {"summary": summary, "drawing": drawing}
     except GeodataFileError as error:
         preview = {"file_error": _describe_file_error(error)}
     db.session.rollback()

@@ -1,4 +1,15 @@
-// Conveniences of the staff console. Every page also works without them.
+// The behaviour of the staff console's pages.
+
+// The HTML `commandfor` attribute needs no script, but older Safari and Firefox ignore it.
+for (const button of document.querySelectorAll('[data-open-dialog]')) {
+  button.addEventListener('click', () => {
+    document.getElementById(button.dataset.openDialog).showModal();
+  });
+}
+
+for (const button of document.querySelectorAll('[data-close-dialog]')) {
+  button.addEventListener('click', () => button.closest('dialog').close());
+}
 
 for (const input of document.querySelectorAll('[data-max-bytes]')) {
   input.addEventListener('change', () => {

@@ -9,7 +9,7 @@
 {% set parent_link = (url_for(".list_cities"), translate(en="Payment cities", it="Città")) %}
 
 {% block title %}{{ city.name }}{% endblock %}
-{% block subtitle %}{{ render_city_state(city) }} {{ translate(en="Zones: {count}", it="Zone: {count}", count=(drawing.paths | length if drawing else 0) | format_count) }}{% endblock %}
+{% block subtitle %}{{ render_city_state(city) }} {{ translate(en="Zones: {count}", it="Zone: {count}", count=(drawing.total_count if drawing else 0) | format_count) }}{% endblock %}
 {% block actions %}
   {{ render_link_button(url_for("admin.uploads.upload_file", kind="payment-zones", city=city.name), translate(en="Replace zones", it="Sostituisci le zone"), "upload", "outline") }}
   {% if city.enabled %}

@@ -15,9 +15,9 @@
   </form>
 {% endmacro %}
 
-{#- An action that asks first, with no script. The body of a `call` block adds fields. -#}
+{#- An action that asks first. The body of a `call` block adds fields. -#}
 {% macro render_confirmed_action(id, url, label, question, consequence, tone="danger", style="outline") %}
-  <button type="button" class="button small {{ style }} {{ tone }}" command="show-modal" commandfor="{{ id }}">{{ label }}</button>
+  <button type="button" class="button small {{ style }} {{ tone }}" data-open-dialog="{{ id }}">{{ label }}</button>
   <dialog id="{{ id }}" class="card" aria-labelledby="{{ id }}-question" closedby="any">
     <form class="stack" method="post" action="{{ url }}">
       {{ render_csrf_token() }}
@@ -25,7 +25,7 @@
       <p class="secondary">{{ consequence }}</p>
       {{ caller() if caller }}
       <div class="dialog-actions">
-        <button type="button" class="button small outline" command="close" commandfor="{{ id }}">{{ translate(en="Cancel", it="Annulla") }}</button>
+        <button type="button" class="button small outline" data-close-dialog>{{ translate(en="Cancel", it="Annulla") }}</button>
         <button class="button small {{ tone }}">{{ label }}</button>
       </div>
     </form>

@@ -40,6 +40,9 @@
       {% for category in drawing.categories %}
         {% if category %}<span class="legend colour-{{ loop.index0 }}">{{ category }}</span>{% endif %}
       {% endfor %}
+      {% if drawing.total_count > drawing.paths | length %}
+        <span>{{ translate(en="A sample of {count} out of {total}", it="Un campione di {count} su {total}", count=drawing.paths | length | format_count, total=drawing.total_count | format_count) }}</span>
+      {% endif %}
       <span class="drawing-center">
         {{ translate(en="Centre", it="Centro") }}: {{ "%.4f, %.4f" | format(*drawing.center) }}
         {% if drawing.center_address %}· {{ drawing.center_address.street }}, {{ drawing.center_address.city }}{% endif %}
