@@ -4,7 +4,7 @@ import axiosRetry from 'axios-retry';
 import i18n from '../locales';
 import { ApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Request configuration that turns off the repetition after a timeout. */
 export const NO_RETRY = { 'axios-retry': { retries: 0 } };

@@ -1,17 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../hooks/useConnectivity';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useTabContentStyle } from '../hooks/useTabScreenInsets';
 import { spacing, useTheme } from '../theme';
 import Banner from './Banner';
-import ErrorState from './ErrorState';
-import SkeletonList from './SkeletonList';
-
-// FlashList would otherwise keep a newly prepended row out of view.
-const NO_SCROLL_ANCHOR = { disabled: true };
+import NextPageStatus from './NextPageStatus';
+import QueryPlaceholder from './QueryPlaceholder';
+import VirtualList from './VirtualList';
 
 /**
  * A virtualized list that fills a tab, with its loading, error and offline states.
@@ -30,42 +26,21 @@ export default function PagedTabList({
   offlineMessage,
   rowHeight,
 }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const contentStyle = useTabContentStyle();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await list.refetch();
-    setIsRefreshing(false);
-  }
-
-  function renderPlaceholder() {
-    if (list.isLoading) {
-      return <SkeletonList rowCount={4} rowHeight={rowHeight} />;
-    }
-    if (list.error) {
-      const message = isOnline ? list.error.message : undefined;
-      return <ErrorState message={message} isOffline={!isOnline} onRetry={list.refetch} />;
-    }
-    return emptyState;
-  }
+  const refreshProps = usePullToRefresh(list.refetch);
 
   return (
-    <FlashList
+    <VirtualList
       data={list.items}
-      keyExtractor={({ id }) => id}
       renderItem={renderItem}
       onEndReached={list.fetchNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
+          {...refreshProps}
           progressViewOffset={contentStyle.paddingTop}
           tintColor={colors.primary}
         />
@@ -76,18 +51,21 @@ export default function PagedTabList({
           {!isOnline && list.items.length > 0 && <Banner tone="offline" message={offlineMessage} />}
         </View>
       }
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={
+        list.isLoading || list.error ? (
+          <QueryPlaceholder
+            error={list.error}
+            onRetry={list.refetch}
+            rowCount={4}
+            rowHeight={rowHeight}
+          />
+        ) : (
+          emptyState
+        )
+      }
       ListFooterComponent={
         <View style={styles.footer}>
-          {list.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={rowHeight} />}
-          {list.nextPageError && !list.isFetchingNextPage && (
-            <Banner
-              tone="danger"
-              message={list.nextPageError.message}
-              actionLabel={t('common.retry')}
-              onAction={list.fetchNextPage}
-            />
-          )}
+          <NextPageStatus paging={list} rowHeight={rowHeight} />
           {footer}
         </View>
       }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { createCard, deleteCard, getCards } from '../api/cards';
 import { useApi } from '../context/ApiContext';
 
-export const CARDS_QUERY_KEY = ['cards'];
+const CARDS_QUERY_KEY = ['cards'];
 
 function getCardsQuery(api) {
   return { queryKey: CARDS_QUERY_KEY, queryFn: () => getCards(api) };

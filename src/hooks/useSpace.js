@@ -32,7 +32,7 @@ function useSpaceCache(spaceId) {
   const patchList = (patch) =>
     queryClient.setQueryData(SPACES_QUERY_KEY, (spaces) => spaces && patch(spaces));
 
-  function write(entry) {
+  function writeEntry(entry) {
     // A response to an earlier request must not replace this entry.
     queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, entry);
@@ -40,11 +40,11 @@ function useSpaceCache(spaceId) {
 
   return {
     storeSpace(space) {
-      write({ space, isRemoved: false });
+      writeEntry({ space, isRemoved: false });
       patchList((spaces) => upsertSpace(spaces, space));
     },
     markRemoved() {
-      write({ space: queryClient.getQueryData(queryKey)?.space ?? null, isRemoved: true });
+      writeEntry({ space: queryClient.getQueryData(queryKey)?.space ?? null, isRemoved: true });
       patchList((spaces) => removeSpace(spaces, spaceId));
     },
   };

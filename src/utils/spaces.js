@@ -2,7 +2,7 @@ import { getDistanceMeters } from './distance';
 import { SPACE_VISIBILITY_LEAD_MS } from './stays';
 import { getMinutesUntil, MINUTE_MS } from './time';
 
-export const SPACE_SEARCH_RADIUS_METERS = 2000;
+const SPACE_SEARCH_RADIUS_METERS = 2000;
 export const SOON_FREE_MINUTES = 10;
 export const MAX_MINUTES_LEFT = SPACE_VISIBILITY_LEAD_MS / MINUTE_MS;
 

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   EmptyState,
-  ErrorState,
   IconButton,
   ListGroup,
   ListRow,
-  SkeletonList,
+  QueryPlaceholder,
   TabScreen,
   Text,
 } from '../../components';
@@ -55,11 +54,8 @@ export default function CarsScreen({ navigation }) {
         </>
       );
     }
-    if (isLoading) {
-      return <SkeletonList rowCount={2} rowHeight={84} />;
-    }
-    if (error) {
-      return <ErrorState isOffline={!isOnline} message={error.message} onRetry={refetch} />;
+    if (isLoading || error) {
+      return <QueryPlaceholder error={error} onRetry={refetch} rowCount={2} rowHeight={84} />;
     }
     return (
       <EmptyState

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, MapPanelScreen, SkeletonList, StackScreen } from '../../components';
+import { MapPanelScreen, QueryPlaceholder, StackScreen } from '../../components';
 import RouteMap from '../../components/map/RouteMap';
 import RestrictedZoneWarning from '../../components/RestrictedZoneWarning';
 import { useIsOnline } from '../../hooks/useConnectivity';
@@ -40,11 +40,7 @@ export default function SpaceDetailScreen({ navigation, route }) {
   if (!space) {
     return (
       <StackScreen title={t('spaces.detail.title')}>
-        {error ? (
-          <ErrorState isOffline={!isOnline} message={error.message} onRetry={refetch} />
-        ) : (
-          <SkeletonList rowCount={3} />
-        )}
+        <QueryPlaceholder error={error} onRetry={refetch} />
       </StackScreen>
     );
   }

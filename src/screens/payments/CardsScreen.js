@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, EmptyState, IconButton, ListGroup, StackScreen } from '../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  QueryPlaceholder,
+  StackScreen,
+} from '../../components';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useCards, useDeleteCard } from '../../hooks/useCards';
@@ -8,7 +16,6 @@ import { useIsOnline } from '../../hooks/useConnectivity';
 import { formatCardLabel } from '../../utils/cards';
 import CardRow from './CardRow';
 import Footnote from './Footnote';
-import QueryPlaceholder from './QueryPlaceholder';
 
 export default function CardsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, StackScreen } from '../../components';
+import { EmptyState, QueryPlaceholder, StackScreen } from '../../components';
 import { useCards } from '../../hooks/useCards';
 import { usePaymentZones } from '../../hooks/usePaymentZones';
 import { useStay } from '../../hooks/useStays';
 import { getStayPosition } from '../../utils/stays';
 import ConfirmPaymentForm from './ConfirmPaymentForm';
-import QueryPlaceholder from './QueryPlaceholder';
 
 // A stay does not record its accuracy, so a later start assumes that of a typical street fix.
 const DEFAULT_ACCURACY_METERS = 20;

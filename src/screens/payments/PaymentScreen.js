@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components';
+import { QueryPlaceholder, StackScreen } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { usePaymentSession } from '../../hooks/usePaymentSessions';
 import { getSessionStatus } from '../../utils/payments';
-import QueryPlaceholder from './QueryPlaceholder';
 import Receipt from './Receipt';
 import RunningPayment from './RunningPayment';
 import SessionRefresher from './SessionRefresher';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListRow, StackScreen } from '../../components';
+import { EmptyState, ListRow, QueryPlaceholder, StackScreen } from '../../components';
 import DayGroupedList from '../../components/DayGroupedList';
 import { useNow } from '../../hooks/useNow';
 import { useReceipts } from '../../hooks/usePaymentSessions';
@@ -8,7 +8,6 @@ import { formatMoney } from '../../utils/money';
 import { getSessionStatus, getZoneLabel } from '../../utils/payments';
 import { formatPlate } from '../../utils/plates';
 import { formatClockTime, MINUTE_MS } from '../../utils/time';
-import QueryPlaceholder from './QueryPlaceholder';
 import { STATUS_STYLES } from './sessionStatus';
 
 export default function ReceiptsScreen({ navigation }) {

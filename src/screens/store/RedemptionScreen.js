@@ -1,16 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  EmptyState,
-  ErrorState,
-  SkeletonList,
-  StackScreen,
-  Text,
-} from '../../components';
-import { useIsOnline } from '../../hooks/useConnectivity';
+import { Button, Card, EmptyState, QueryPlaceholder, StackScreen, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { useRedemptions } from '../../hooks/useRedemptions';
@@ -23,7 +14,6 @@ import RedemptionStatePill from './RedemptionStatePill';
 
 export default function RedemptionScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const now = useNow(MINUTE_MS);
   const openDirections = useOpenDirections();
   const { items, isLoading, error, refetch } = useRedemptions();
@@ -33,9 +23,9 @@ export default function RedemptionScreen({ route, navigation }) {
   if (!redemption) {
     return (
       <StackScreen title={title}>
-        {isLoading && <SkeletonList />}
-        {error && <ErrorState message={error.message} isOffline={!isOnline} onRetry={refetch} />}
-        {!isLoading && !error && (
+        {isLoading || error ? (
+          <QueryPlaceholder error={error} onRetry={refetch} />
+        ) : (
           <EmptyState
             icon="ticket-outline"
             title={t('store.missingCoupon')}

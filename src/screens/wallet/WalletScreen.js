@@ -1,13 +1,13 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListItem, SectionLabel, StatStrip, TabScreen, Text } from '../../components';
+import { Button, SectionLabel, StatStrip, TabScreen, Text } from '../../components';
+import DayGroupedItem from '../../components/DayGroupedItem';
 import PagedTabList from '../../components/PagedTabList';
 import { useCreditEntries } from '../../hooks/useCreditEntries';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { formatDay, MINUTE_MS } from '../../utils/time';
+import { MINUTE_MS } from '../../utils/time';
 import BalanceCard from './BalanceCard';
 import CreditEntryRow from './CreditEntryRow';
 import InvitationCard from './InvitationCard';
@@ -19,28 +19,20 @@ export default function WalletScreen({ navigation }) {
   const entries = useCreditEntries();
   const now = useNow(MINUTE_MS);
 
-  function renderEntry({ item: entry, index }) {
-    const isOnOtherDay = (other) => !other || !isSameDay(other.createdAt, entry.createdAt);
-    const isFirstOfDay = isOnOtherDay(entries.items[index - 1]);
-    return (
-      <>
-        {isFirstOfDay && (
-          <SectionLabel style={[styles.day, index > 0 && styles.laterDay]}>
-            {formatDay(entry.createdAt, now)}
-          </SectionLabel>
-        )}
-        <ListItem isFirst={isFirstOfDay} isLast={isOnOtherDay(entries.items[index + 1])}>
-          <CreditEntryRow entry={entry} />
-        </ListItem>
-      </>
-    );
-  }
-
   return (
     <TabScreen title={t('common.tabs.Wallet')} scroll={false}>
       <PagedTabList
         list={entries}
-        renderItem={renderEntry}
+        renderItem={({ item, index }) => (
+          <DayGroupedItem
+            items={entries.items}
+            index={index}
+            getTime={({ createdAt }) => createdAt}
+            now={now}
+          >
+            <CreditEntryRow entry={item} />
+          </DayGroupedItem>
+        )}
         offlineMessage={t('wallet.offline')}
         header={
           <>
@@ -74,7 +66,5 @@ function EarningGuide({ onPark }) {
 }
 
 const styles = StyleSheet.create({
-  day: { marginBottom: 8 },
-  laterDay: { marginTop: 18 },
   guide: { gap: spacing.gap },
 });
