@@ -1,20 +1,38 @@
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { Marker as NativeMarker } from 'react-native-maps';
 
 import { toCoordinate } from './camera';
 
-export default function Marker({ position, image, accessibilityLabel, onPress, opacity, zIndex }) {
-  const { height } = Image.resolveAssetSource(image);
+function AndroidMarker(props) {
+  return <NativeMarker tracksViewChanges={false} {...props} />;
+}
 
+// On iOS the library loads its `image` prop through the legacy bridge, which React Native no longer
+// has, and draws nothing. A child view needs no bridge.
+function IosMarker({ image, ...props }) {
+  const { width, height } = Image.resolveAssetSource(image);
   return (
     <NativeMarker
+      // The native view grows with its child but never shrinks.
+      key={`${width}x${height}`}
+      // Apple Maps anchors the centre of the view, where Google Maps anchors its bottom.
+      centerOffset={{ x: 0, y: -height / 2 }}
+      {...props}
+    >
+      <Image source={image} style={{ width, height }} />
+    </NativeMarker>
+  );
+}
+
+const PlatformMarker = Platform.OS === 'android' ? AndroidMarker : IosMarker;
+
+export default function Marker({ position, image, accessibilityLabel, onPress, opacity, zIndex }) {
+  return (
+    <PlatformMarker
       coordinate={toCoordinate(position)}
       image={image}
-      // Google Maps anchors the bottom of the image by default, and Apple Maps its centre.
-      centerOffset={{ x: 0, y: -height / 2 }}
       opacity={opacity}
       zIndex={zIndex}
-      tracksViewChanges={false}
       stopPropagation
       onPress={onPress && (() => onPress())}
       accessibilityRole={onPress ? 'button' : 'image'}
