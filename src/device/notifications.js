@@ -5,6 +5,16 @@ import { toPermissionStatus } from './permissions';
 
 const CHANNEL_ID = 'reminders';
 
+// Set at launch, not by `configure`: a reminder must also show over the sign-in screen after a 401.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 function toContent({ title, body, categoryId, data, at }) {
   return {
     title,
@@ -54,14 +64,6 @@ function toNativeCategory({ id, actions }) {
 
 export const notifications = {
   async configure({ channelName, categories }) {
-    Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-    });
     if (Platform.OS === 'android') {
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: channelName,

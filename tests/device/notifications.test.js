@@ -20,6 +20,9 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+// Read before any test has called `configure`.
+const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
 const AT = Date.parse('2099-03-10T09:50:00Z');
 const REMINDER = {
   id: 'lead',
@@ -70,10 +73,7 @@ test('creates a high-importance channel on Android only', async () => {
   );
 });
 
-test('shows a notification that arrives in the foreground', async () => {
-  await notifications.configure(OPTIONS);
-
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+test('shows a notification that arrives in the foreground, even before sign-in', async () => {
   expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
