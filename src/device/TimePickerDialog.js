@@ -11,7 +11,8 @@ export default function TimePickerDialog({
   children,
 }) {
   return (
-    <Dialog title={title} onClose={onCancel}>
+    // iOS cannot present the next dialog while this one fades out.
+    <Dialog animated={false} title={title} onClose={onCancel}>
       {children}
       <Button title={confirmLabel} disabled={!canConfirm} onPress={onConfirm} />
       <Button title={cancelLabel} variant="muted" onPress={onCancel} />
