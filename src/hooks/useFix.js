@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { useIsForeground } from './useConnectivity';
@@ -32,6 +32,14 @@ function useFixQuery(options) {
   };
 }
 
+// Age counts only after the background: a running watch is silent while the driver stands still.
+function discardExpiredFix(queryClient) {
+  const fix = queryClient.getQueryData(FIX_QUERY_KEY);
+  if (fix && Date.now() - fix.timestamp > MAX_FIX_AGE_MS) {
+    queryClient.resetQueries({ queryKey: FIX_QUERY_KEY });
+  }
+}
+
 /** The driver's latest position, shared by every screen. */
 export function useFix() {
   const { location } = useDevice();
@@ -40,9 +48,18 @@ export function useFix() {
 
   useEffect(() => {
     if (isActive) {
-      return location.watchFix((fix) => queryClient.setQueryData(FIX_QUERY_KEY, fix));
+      return location.watchFix((fix) => {
+        // A request that times out later would replace this fix with null.
+        queryClient.cancelQueries({ queryKey: FIX_QUERY_KEY });
+        queryClient.setQueryData(FIX_QUERY_KEY, fix);
+      });
     }
   }, [isActive, location, queryClient]);
+
+  useEffect(
+    () => focusManager.subscribe((isForeground) => isForeground && discardExpiredFix(queryClient)),
+    [queryClient],
+  );
 
   return useFixQuery({ queryKey: FIX_QUERY_KEY, staleTime: MAX_FIX_AGE_MS });
 }

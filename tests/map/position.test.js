@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { setClockOffset } from '../../dev/fakes/clock';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { useFix, useFreshFix } from '../../src/hooks/useFix';
 import { renderScreen } from '../support/renderScreen';
@@ -11,9 +12,17 @@ function FreshFixText() {
   return <Text>{isLocating ? 'locating' : `${fix?.lat}, confirm: ${needsConfirmation}`}</Text>;
 }
 
+// React Query notifies its observers in a zero timeout after the promises have settled.
+async function waitForQueryNotifications() {
+  await new Promise((resolve) => setTimeout(resolve));
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
 function FixText() {
   return <Text>{String(useFix().fix?.lat)}</Text>;
 }
+
+afterEach(() => setClockOffset(0));
 
 describe('useFreshFix', () => {
   test.each([
@@ -52,6 +61,35 @@ describe('useFix', () => {
     await act(async () => focusManager.setFocused(false));
 
     expect(stopWatching).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps a watched fix when the first request then times out', async () => {
+    const request = Promise.withResolvers();
+    const getCurrentFix = () => request.promise;
+    await renderScreen(FixText, {
+      adapters: { location: { ...createFakeDevice().location, getCurrentFix } },
+    });
+    await screen.findByText('45.477');
+
+    await act(async () => {
+      request.resolve(null);
+      await waitForQueryNotifications();
+    });
+
+    expect(screen.getByText('45.477')).toBeOnTheScreen();
+  });
+
+  test('drops a fix that expired in the background before the next one arrives', async () => {
+    const location = { ...createFakeDevice().location, watchFix: () => () => {} };
+    await renderScreen(FixText, { adapters: { location } });
+    await screen.findByText('45.477');
+    location.getCurrentFix = () => new Promise(() => {});
+
+    await act(async () => focusManager.setFocused(false));
+    setClockOffset(61_000);
+    await act(async () => focusManager.setFocused(true));
+
+    expect(await screen.findByText('undefined')).toBeOnTheScreen();
   });
 
   test('drops the fix when the permission was revoked in the background', async () => {
