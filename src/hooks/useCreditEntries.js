@@ -4,15 +4,11 @@ import { useCallback } from 'react';
 
 import { getCreditEntries } from '../api/creditEntries';
 import { useApi } from '../context/ApiContext';
-import { PERSISTED_QUERY } from '../offline/queryClient';
+import { keepFirstPages, PERSISTED_QUERY } from '../offline/queryClient';
 import { upsertPagedItem, usePagedQuery } from './usePagedQuery';
 import { useSocketEvent } from './useSocket';
 
 const CREDIT_ENTRIES_QUERY_KEY = ['creditEntries'];
-
-function keepFirstPage(list) {
-  return list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) };
-}
 
 /** The live ledger, newest first. */
 export function useCreditEntries() {
@@ -29,10 +25,11 @@ export function useCreditEntries() {
     upsertPagedItem(queryClient, CREDIT_ENTRIES_QUERY_KEY, entry),
   );
 
-  // Every loaded page is stored and refetched, so the older ones are dropped on leaving the screen.
+  // Every loaded page is refetched, so the older ones are dropped on leaving the screen.
   useFocusEffect(
     useCallback(
-      () => () => queryClient.setQueryData(CREDIT_ENTRIES_QUERY_KEY, keepFirstPage),
+      () => () =>
+        queryClient.setQueryData(CREDIT_ENTRIES_QUERY_KEY, (list) => keepFirstPages(list, 1)),
       [queryClient],
     ),
   );

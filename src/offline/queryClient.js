@@ -1,16 +1,16 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 
 /** Spread into a query's options to store its data on the phone. The keys must be a bounded set. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
 
-/** Like PERSISTED_QUERY, but stored at once: other saves are throttled, and lost if the app is killed. */
+/** Like PERSISTED_QUERY, but stored at once: a throttled save is lost if the app is killed. */
 export const DURABLE_QUERY = { ...PERSISTED_QUERY, meta: { isPersisted: true, isDurable: true } };
+
+// Android cannot read back a stored value above 2 MB, and the app would then fail at every launch.
+const MAX_STORED_PAGE_COUNT = 4;
 
 const DEHYDRATE_OPTIONS = {
   shouldDehydrateMutation: () => false,
@@ -56,7 +56,7 @@ export async function persistQueries(queryClient, storage) {
       setItem: (_key, client) => storage.setValue(QUERY_CACHE_RECORD, client),
       removeItem: () => storage.setValue(QUERY_CACHE_RECORD, null),
     },
-    serialize: omitQueryErrors,
+    serialize: serializeClient,
     deserialize: (client) => client,
   });
   await persistQueryClientRestore({
@@ -65,30 +65,40 @@ export async function persistQueries(queryClient, storage) {
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
-  const stopThrottledSaves = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    dehydrateOptions: DEHYDRATE_OPTIONS,
-  });
-  const stopDurableSaves = queryClient.getQueryCache().subscribe(({ action, query }) => {
-    if (action?.type === 'success' && query.meta?.isDurable) {
-      const clientState = dehydrate(queryClient, DEHYDRATE_OPTIONS);
-      const client = omitQueryErrors({ buster: '', timestamp: Date.now(), clientState });
-      // The throttled save that follows is the retry.
-      storage.setValue(QUERY_CACHE_RECORD, client).catch(() => {});
+
+  // persistQueryClientSubscribe saves on a change to any query, which includes every position fix.
+  return queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type !== 'success' || !query.meta?.isPersisted) {
+      return;
+    }
+    const clientState = dehydrate(queryClient, DEHYDRATE_OPTIONS);
+    const client = { buster: '', timestamp: Date.now(), clientState };
+    persister.persistClient(client);
+    if (query.meta.isDurable) {
+      // The throttled save is the retry.
+      storage.setValue(QUERY_CACHE_RECORD, serializeClient(client)).catch(() => {});
     }
   });
-  return () => {
-    stopThrottledSaves();
-    stopDurableSaves();
-  };
 }
 
 // An ApiError does not survive JSON, and it describes a request of a previous launch.
-function omitQueryErrors(client) {
-  const queries = client.clientState.queries.map((query) => ({
+function serializeClient(client) {
+  const queries = client.clientState.queries.map(({ state, ...query }) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...state,
+      data: keepFirstPages(state.data, MAX_STORED_PAGE_COUNT),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return { ...client, clientState: { queries } };
+}
+
+/** Truncates the data of a paged query. Any other value is returned unchanged. */
+export function keepFirstPages(data, pageCount) {
+  return data?.pages
+    ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
+    : data;
 }

@@ -104,6 +104,31 @@ describe('query cache', () => {
     expect((await openQueryClient()).getQueryData(['redemptions'])).toBe(2);
   });
 
+  test('writes nothing when a query that is not stored changes', async () => {
+    const queryClient = await openQueryClient();
+
+    queryClient.setQueryData(['fix'], { lat: 45.477, lng: 9.2085 });
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('stores the first 4 pages of a list', async () => {
+    const queryClient = await openQueryClient();
+    await queryClient.fetchInfiniteQuery({
+      queryKey: ['creditEntries'],
+      queryFn: ({ pageParam }) => pageParam,
+      initialPageParam: 1,
+      getNextPageParam: (page) => page + 1,
+      pages: 10,
+      ...PERSISTED_QUERY,
+    });
+
+    const restoredClient = await restartApp();
+
+    expect(restoredClient.getQueryData(['creditEntries']).pages).toEqual([1, 2, 3, 4]);
+  });
+
   test('keeps the data of a query whose refetch failed', async () => {
     const queryClient = await openQueryClient();
     const query = { queryKey: ['spaces'], ...PERSISTED_QUERY };
