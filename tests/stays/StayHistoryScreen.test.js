@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
+import { usePendingMutationCount } from '../../src/hooks/usePendingMutationCount';
 import StayHistoryScreen from '../../src/screens/stays/StayHistoryScreen';
 import { renderScreen } from '../support/renderScreen';
 import { buildResponses, buildStay, getTimestamp, setTimeOfDay } from './records';
@@ -23,9 +25,9 @@ test('lists the stays under their day, with the car, start and duration', async 
 
   expect(texts.map(({ children }) => children.join(''))).toEqual([
     'Today',
-    'Panda · 14:00 · 1 h 5 min',
+    'Panda · 14:00 · 1\u00A0h 5\u00A0min',
     'Yesterday',
-    'Panda · 09:00 · 40 min',
+    'Panda · 09:00 · 40\u00A0min',
   ]);
 });
 
@@ -51,6 +53,30 @@ test('a stay deleted offline leaves the list', async () => {
   await user.press(screen.getByRole('button', { name: 'Delete' }));
 
   await waitFor(() => expect(screen.queryByText('Via Omboni')).not.toBeOnTheScreen());
+});
+
+test('a deleted stay does not return when the server acknowledges the deletion', async () => {
+  const HistoryWithQueue = (props) => (
+    <>
+      <StayHistoryScreen {...props} />
+      <Text>{`${usePendingMutationCount()} pending`}</Text>
+    </>
+  );
+  const deletion = Promise.withResolvers();
+  const { user } = await renderScreen(HistoryWithQueue, {
+    responses: {
+      ...buildResponses({ stays: [TODAY_STAY] }),
+      'DELETE /stays/stay': () => deletion.promise,
+    },
+  });
+  await user.press(await screen.findByRole('button', { name: 'Delete the stay from 14:00' }));
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await screen.findByText('1 pending');
+
+  deletion.resolve();
+  await screen.findByText('0 pending');
+
+  expect(screen.queryByText('Via Omboni')).not.toBeOnTheScreen();
 });
 
 test('has an empty state', async () => {
