@@ -23,16 +23,16 @@ export function usePaymentChoices() {
       ...current,
       [key]: getIds(current[key]).slice(-MAX_STORED_ID_COUNT),
     }));
+  const addId = (key, id) => updateIds(key, (ids) => [...new Set([...ids, id])]);
+  const removeId = (key, id) => updateIds(key, (ids) => ids.filter((other) => other !== id));
 
   return {
     /** From now on the stay is unpaid until a session starts, even if the app is killed first. */
-    requestPayment: (stayId) =>
-      updateIds('requestedStayIds', (ids) => (ids.includes(stayId) ? ids : [...ids, stayId])),
+    requestPayment: ({ id, payment }) =>
+      payment ? removeId('dismissedSessionIds', payment.id) : addId('requestedStayIds', id),
 
     dismissWarning: ({ id, payment }) =>
-      payment
-        ? updateIds('dismissedSessionIds', (ids) => [...ids, payment.id])
-        : updateIds('requestedStayIds', (ids) => ids.filter((stayId) => stayId !== id)),
+      payment ? addId('dismissedSessionIds', payment.id) : removeId('requestedStayIds', id),
 
     needsWarning: (stay) =>
       stay.payment

@@ -58,7 +58,7 @@ test('acceptance check 3: leaving early frees the space for others and earns 1 c
   const [sharer, seeker] = [await createAccount(), await createAccount()];
   await createStay(sharer);
   const app = await renderApp({ account: sharer });
-  await press(app, /Panda.*until/i);
+  await press(app, /Panda.*Ends/);
 
   await press(app, 'I’m leaving');
 

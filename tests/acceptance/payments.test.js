@@ -93,7 +93,7 @@ test('an offline extension is reminded by paidUntil until the driver pays on', a
   await press(app, '+30m');
   const reminders = await waitForReminders(app, 5);
   await app.setOnline(true);
-  await press(app, 'Pay on');
+  await press(app, 'Extend');
 
   expect(reminders.map(({ title }) => title)).toContain('Your payment has stopped');
   await waitForReminders(app, 3);

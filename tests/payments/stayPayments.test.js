@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import SpaceFigures from '../../src/screens/map/SpaceFigures';
+import ConfirmPaymentScreen from '../../src/screens/payments/ConfirmPaymentScreen';
 import PayByPhoneSwitch from '../../src/screens/payments/PayByPhoneSwitch';
+import { MapPaymentWarnings } from '../../src/screens/payments/PaymentWarnings';
 import ActiveStayScreen from '../../src/screens/stays/ActiveStayScreen';
 import ParkHereScreen from '../../src/screens/stays/ParkHereScreen';
 import { press } from '../stays/appActions';
@@ -107,7 +109,7 @@ describe('Active stay', () => {
       },
     );
 
-    await press(app, 'Pay on');
+    await press(app, 'Extend');
     await press(app, /^Mastercard/);
 
     await waitFor(() =>
@@ -120,7 +122,7 @@ describe('Active stay', () => {
     await renderStay({ payment, stay: LONGER_STAY });
 
     expect(await screen.findByText(/^That’s this zone’s limit/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Pay on' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Extend' })).toBeNull();
   });
 
   test('offers a new payment after the driver stopped one', async () => {
@@ -142,6 +144,46 @@ describe('Active stay', () => {
     await waitFor(() => expect(screen.queryByText('Paid only until 14:40')).toBeNull());
   });
 
+  test('warns again when a new payment fails to start after a dismissal', async () => {
+    const StayWithConfirmation = (props) => (
+      <>
+        <ActiveStayScreen {...props} />
+        <ConfirmPaymentScreen {...props} />
+      </>
+    );
+    const app = await renderScreen(StayWithConfirmation, {
+      params: { stayId: 'stay' },
+      responses: buildPaymentResponses({ payment: buildStoppedSession() }),
+    });
+    await press(app, 'Pay');
+    await press(app, 'I’ve dealt with it');
+    await waitFor(() => expect(screen.queryByText('Paid only until 14:40')).toBeNull());
+
+    await press(app, 'Start paying');
+
+    expect(await screen.findByText('Paid only until 14:40')).toBeOnTheScreen();
+  });
+
+  test('defers the choice of another card until the time picker has closed', async () => {
+    const extension = Promise.withResolvers();
+    const app = await renderStay(
+      { payment: buildSession(), stay: LONGER_STAY },
+      { [EXTEND_ROUTE]: () => extension.promise },
+    );
+    await press(app, 'Extend');
+    await press(app, 'Custom');
+
+    extension.resolve(createRefusal(402, 'card_declined', 'Declined.'));
+    await waitFor(() => expect(getRequestBodies(app.requests, 'GET /cards')).toHaveLength(1));
+    await app.user.clear(screen.getByLabelText('HH:MM'));
+
+    expect(screen.queryByText('Declined.')).toBeNull();
+
+    await press(app, 'Cancel');
+
+    expect(await screen.findByText('Declined.')).toBeOnTheScreen();
+  });
+
   test('warns when the payment runs for a plate that has since been corrected', async () => {
     await renderStay({ payment: buildSession({ plate: 'AB128CD' }) });
 
@@ -153,6 +195,23 @@ describe('Active stay', () => {
 
     expect(await screen.findByText('€1.00 unpaid')).toBeOnTheScreen();
   });
+});
+
+test('leaving while the server is unreachable warns that the payment still runs', async () => {
+  const StayWithMapWarnings = (props) => (
+    <>
+      <ActiveStayScreen {...props} />
+      <MapPaymentWarnings />
+    </>
+  );
+  const app = await renderScreen(StayWithMapWarnings, {
+    params: { stayId: 'stay' },
+    responses: buildPaymentResponses({ payment: buildSession() }),
+  });
+
+  await press(app, 'I’m leaving');
+
+  expect(await screen.findByText('Payment is still running')).toBeOnTheScreen();
 });
 
 test('a space shows the tariff of its zone', async () => {

@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
-import { useIsOnline } from '../../hooks/useConnectivity';
-import { useNow } from '../../hooks/useNow';
 import { usePaymentChoices } from '../../hooks/usePaymentChoices';
 import { useFailedSession } from '../../hooks/usePaymentSessions';
 import { useOpenStays } from '../../hooks/useStays';
-import { useStoredValue } from '../../hooks/useStoredValue';
-import { PARKING_RECORD } from '../../offline/parkingRecord';
 import { formatMoney } from '../../utils/money';
-import { isPayingForOtherPlate, isSessionRunning } from '../../utils/payments';
+import { isPayingForOtherPlate } from '../../utils/payments';
 import { formatPlate } from '../../utils/plates';
-import { formatTimePhrase } from '../../utils/stays';
-import { MINUTE_MS } from '../../utils/time';
 import UnpaidTimeBanner from './UnpaidTimeBanner';
+import UnsentStopBanner from './UnsentStopBanner';
 
 export function StayPaymentWarnings({ stay }) {
   const { needsWarning } = usePaymentChoices();
@@ -30,7 +25,6 @@ export function StayPaymentWarnings({ stay }) {
 
 /** At most one banner of each kind, so that the map stays visible. */
 export function MapPaymentWarnings() {
-  const isOnline = useIsOnline();
   const { stays } = useOpenStays();
   const { needsWarning } = usePaymentChoices();
   const failedSession = useFailedSession();
@@ -41,7 +35,7 @@ export function MapPaymentWarnings() {
       {failedSession && <FailedChargeBanner session={failedSession} floating />}
       {otherPlateStay && <OtherPlateBanner session={otherPlateStay.payment} floating />}
       {unpaidStay && <UnpaidTimeBanner stay={unpaidStay} floating />}
-      {!isOnline && <UnsentStopBanner openStays={stays} />}
+      <UnsentStopBanner openStays={stays} />
     </>
   );
 }
@@ -73,29 +67,5 @@ function OtherPlateBanner({ session, floating }) {
       onAction={() => navigation.navigate('Payment', { sessionId: session.id })}
       floating={floating}
     />
-  );
-}
-
-/** The driver has closed a paid stay on the phone, and the server does not know yet. */
-function UnsentStopBanner({ openStays }) {
-  const { t } = useTranslation();
-  const now = useNow(MINUTE_MS);
-  const [{ snapshot }] = useStoredValue(PARKING_RECORD);
-  const session = snapshot.stays.find(
-    ({ id, payment }) =>
-      isSessionRunning(payment, now) && !openStays.some((stay) => stay.id === id),
-  )?.payment;
-
-  return (
-    session && (
-      <Banner
-        tone="warning"
-        title={t('payments.warnings.unsentStopTitle')}
-        message={t('payments.warnings.unsentStop', {
-          at: formatTimePhrase('at', session.paidUntil, now),
-        })}
-        floating
-      />
-    )
   );
 }

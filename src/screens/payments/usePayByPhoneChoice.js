@@ -22,7 +22,7 @@ export function usePayByPhoneChoice(pin) {
     /** Call it once the stay is saved and its screen is open. */
     continueToPayment(stayId) {
       if (isRequested) {
-        requestPayment(stayId);
+        requestPayment({ id: stayId });
         navigation.navigate('ConfirmPayment', { stayId, accuracyMeters });
       }
     },
