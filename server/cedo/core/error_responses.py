@@ -2,7 +2,8 @@
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import InternalServerError
 
@@ -50,4 +51,15 @@ def _handle_framework_error(error: HTTPError) -> Response:
 def _handle_unexpected_error(error: InternalServerError) -> Response:
     if isinstance(error.original_exception, OperationalError | PoolTimeoutError):
         return build_error_response(errors.ServiceUnavailableError("The database is unavailable"))
+    # Two users who create one id at once hold different locks, so only the constraint detects it.
+    if _is_primary_key_violation(error.original_exception):
+        return build_error_response(errors.IdConflictError("id is in use"))
     return build_error_response(errors.InternalError("Unhandled exception; see the server's log"))
+
+
+def _is_primary_key_violation(error: BaseException | None) -> bool:
+    return (
+        isinstance(error, IntegrityError)
+        and isinstance(error.orig, UniqueViolation)
+        and str(error.orig.diag.constraint_name).startswith("pk_")
+    )

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, StrictInt, model_validator
 
 from cedo.core.geometry import Position
 from cedo.core.schemas import Latitude, Longitude, Schema
@@ -71,7 +71,7 @@ class BusinessList(Schema):
 class RedeemRequest(Schema):
     id: UUID
     coupon_id: UUID
-    credit_cost: int | None = Field(
+    credit_cost: StrictInt | None = Field(
         default=None, description="The cost that the driver confirmed. Any other is refused."
     )
 

@@ -1,8 +1,11 @@
+from functools import partial
+from threading import Barrier
 from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import read_error
+from cedo.parking import cars
+from tests.support.clients import read_error, run_concurrently
 
 
 @pytest.mark.parametrize("body", ["", "{", "[" * 5000, b"\xff\xfe", '{"id": NaN}'])
@@ -29,6 +32,10 @@ def test_validation_error_names_the_field(driver):
     [
         {"lng": 181},
         {"lat": None},
+        {"lat": True},
+        {"lng": False},
+        {"startAt": 1803891600},
+        {"startAt": "1803891600"},
         {"startAt": "2027-03-01T09:00:00"},
         {"startAt": "0001-01-01T00:00:00+02:00"},
         {"plannedEndAt": "9999-12-31T23:59:59Z"},
@@ -44,6 +51,17 @@ def test_invalid_stay_is_refused_and_not_stored(driver, fields):
 @pytest.mark.parametrize("query", ["", "lat=45", "lat=nan&lng=9", "lat=45,4&lng=9"])
 def test_invalid_search_position_is_refused(driver, query):
     assert read_error(driver.get(f"/spaces?{query}")) == (422, "validation_failed")
+
+
+def test_id_that_two_users_create_at_once_is_a_conflict_for_one(driver, seeker, monkeypatch):
+    # Both requests find the id unused before either commits.
+    barrier = Barrier(2, timeout=30)
+    monkeypatch.setattr(cars, "publish_account_changed", lambda user_id: barrier.wait())
+    car_id = str(uuid4())
+
+    responses = run_concurrently([partial(user.post_car, id=car_id) for user in (driver, seeker)])
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
 
 
 def test_invalid_cursor_is_refused(driver):

@@ -98,6 +98,12 @@ def test_cost_other_than_the_confirmed_one_is_refused(buyer, coupon):
     assert read_error(response) == (409, "coupon_cost_changed")
 
 
+def test_boolean_is_not_a_confirmed_cost(buyer):
+    response = post_redemption(buyer, add_coupon(credit_cost=1).id, creditCost=True)
+
+    assert read_error(response) == (422, "validation_failed")
+
+
 def test_suspended_user_is_refused(buyer, coupon):
     db.session.get(User, buyer.id).redeeming_suspended = True
 

@@ -62,7 +62,13 @@ def test_the_id_of_another_users_card_is_refused(seeker, card):
 
 @pytest.mark.parametrize(
     "fields",
-    [{"number": "4242424242424241"}, {"number": "4242"}, {"cvc": "12"}, {"expiryMonth": 13}],
+    [
+        {"number": "4242424242424241"},
+        {"number": "4242"},
+        {"cvc": "12"},
+        {"expiryMonth": 13},
+        {"expiryMonth": True},
+    ],
 )
 def test_malformed_details_are_refused(driver, fields):
     assert read_error(post_card(driver, **fields)) == (422, "validation_failed")
