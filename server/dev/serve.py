@@ -49,6 +49,8 @@ def run_dev_server(worker: bool, traffic: bool, temporary: bool, reload: bool) -
         app = _prepare_app(stack, temporary)
         map_data_directory = None if temporary else _find_map_data_directory()
         if _is_database_empty(app):
+            # A kept database keeps its clock, or its latest stays would lie in the future.
+            app.extensions["dev_shared_state"].reset_clock()
             seed_demo_data(app, map_data_directory)
 
         processes = [stack.enter_context(_run_api(reload))]
@@ -82,7 +84,6 @@ def _prepare_app(stack: ExitStack, temporary: bool) -> Flask:
         services.migrate_database(database_url)
 
     shared_state = SharedState(services.REDIS_URL, redis_key_prefix)
-    shared_state.reset_clock()
 
     def receive_email(email: Email) -> None:
         shared_state.store_email(email)
