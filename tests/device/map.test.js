@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Image, Platform } from 'react-native';
+import { AccessibilityInfo, Image, Platform } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
 import { getFittingCamera } from '../../src/device/map/camera';
@@ -59,6 +59,19 @@ describe('camera', () => {
     expect(animateToRegion.mock.calls).toEqual([
       [expect.objectContaining({ latitude: 41.9, longitude: 12.5 }), 400],
     ]);
+  });
+
+  test('moves without animation when the system asks for reduced motion', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+    const ref = createRef();
+    await renderMap({ ref });
+
+    await act(async () => ref.current.moveTo({ lat: 41.9, lng: 12.5 }));
+
+    expect(animateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({ latitude: 41.9 }),
+      0,
+    );
   });
 
   test('stays where it is when initialCenter changes', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
 import { DEFAULT_ZOOM, getFittingCamera, getZoom, toRegion } from './camera';
@@ -26,6 +26,7 @@ export default function MapView({
 }) {
   const mapRef = useRef(null);
   const zoomRef = useRef(initialZoom);
+  const isMotionReducedRef = useRef(false);
   // Apple Maps never sets isGesture, so a camera change that starts under a finger counts as one.
   const isTouchedRef = useRef(false);
   const isGestureRef = useRef(false);
@@ -57,9 +58,15 @@ export default function MapView({
     isTouchedRef.current = false;
     mapRef.current.animateToRegion(
       toRegion(camera, visibleSize),
-      animated ? ANIMATION_DURATION_MS : 0,
+      animated && !isMotionReducedRef.current ? ANIMATION_DURATION_MS : 0,
     );
   });
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      isMotionReducedRef.current = isReduced;
+    });
+  }, []);
 
   // The native map ignores camera commands until it is ready.
   useEffect(() => {
