@@ -99,6 +99,22 @@ test('an offline extension is reminded by paidUntil until the driver pays on', a
   await waitForReminders(app, 3);
 });
 
+test('"+30 min" on a reminder extends the payment from a cold start', async () => {
+  const { app, account } = await startRunningPayment();
+  const [reminder] = await waitForReminders(app, 3);
+  const [{ paidUntil }] = await getServerSessions(account);
+
+  await app.restart(() => app.device.respondToNotification(reminder, 'extend'));
+
+  await waitFor(
+    async () => {
+      const [session] = await getServerSessions(account);
+      expect(Date.parse(session.paidUntil) - Date.parse(paidUntil)).toBe(30 * 60_000);
+    },
+    { interval: 200 },
+  );
+});
+
 test('leaving offline says that the payment runs until the phone reconnects', async () => {
   const { app, account } = await startRunningPayment();
   await press(app, 'Back');

@@ -56,6 +56,21 @@ test('one tap parks for an hour, shared, at the fix', async () => {
   expect(getDurationMinutes(stay)).toBe(60);
 });
 
+test('opens the stay without waiting for the server', async () => {
+  const hang = () => new Promise(() => {});
+  const responses = {
+    ...buildResponses(),
+    'GET /address': hang,
+    'GET /payment-zones': hang,
+    'POST /stays': hang,
+  };
+  const { park, navigations } = await renderParkHere({ responses });
+
+  await park();
+
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'ActiveStay' }]));
+});
+
 test('shows the street and the accuracy', async () => {
   await renderParkHere();
 
