@@ -20,25 +20,25 @@ export function createFakeMap(store) {
   }) {
     const zoomRef = useRef(initialZoom);
 
-    function settleCamera({ center, zoom = zoomRef.current }, isGesture) {
+    function settleCamera({ center, zoom = zoomRef.current }) {
       zoomRef.current = zoom;
       store.setState({ mapCamera: { center, zoom } });
-      onCenterChange?.(center, { isGesture, zoom });
+      onCenterChange?.(center);
     }
 
     function panTo(center) {
       onPanStart?.();
-      settleCamera({ center }, true);
+      settleCamera({ center });
     }
 
     useImperativeHandle(ref, () => ({
       moveTo: ({ lat, lng }, options) =>
-        settleCamera({ center: { lat, lng }, zoom: options?.zoom }, false),
-      fitPositions: (positions) => settleCamera(getFittingCamera(positions, MAP_SIZE), false),
+        settleCamera({ center: { lat, lng }, zoom: options?.zoom }),
+      fitPositions: (positions) => settleCamera(getFittingCamera(positions, MAP_SIZE)),
     }));
 
     return (
-      <View testID="map" onPan={panTo} {...props}>
+      <View testID="map" onPan={panTo} onPanStart={onPanStart} {...props}>
         {children}
       </View>
     );

@@ -204,6 +204,15 @@ describe('manual pin', () => {
     expect(await park()).toMatchObject({ lat: 45.48, lng: 9.21 });
   });
 
+  test('cannot be confirmed while the map is moving', async () => {
+    await renderParkHere({ deviceState: { accuracyMeters: 80 } });
+    await screen.findByRole('button', { name: 'My car is here' });
+
+    await fireEvent(screen.getByTestId('map'), 'panStart');
+
+    expect(screen.getByRole('button', { name: 'My car is here' })).toBeDisabled();
+  });
+
   test('with no fix and no previous map, asks for a city instead of assuming one', async () => {
     const { press, navigations } = await renderParkHere({ deviceState: { position: null } });
 

@@ -36,8 +36,15 @@ export default function PinPlacement({ pin }) {
 function PinMap({ pin, initialCenter }) {
   const { t } = useTranslation();
   const [center, setCenter] = useState(initialCenter);
+  // `center` is reported when the map comes to rest, so it is out of date until then.
+  const [isMoving, setIsMoving] = useState(false);
   const { street } = useAddress(center);
   const { status, enableLocation } = useLocationPermission();
+
+  function handleCenterChange(nextCenter) {
+    setCenter(nextCenter);
+    setIsMoving(false);
+  }
 
   function getInstruction() {
     if (pin.isAdjusting) {
@@ -57,7 +64,8 @@ function PinMap({ pin, initialCenter }) {
             initialCenter={initialCenter}
             initialZoom={STAY_MAP_ZOOM}
             padding={PANEL_MAP_PADDING}
-            onCenterChange={setCenter}
+            onPanStart={() => setIsMoving(true)}
+            onCenterChange={handleCenterChange}
           />
           <PinCrosshair padding={PANEL_MAP_PADDING} />
         </>
@@ -67,6 +75,7 @@ function PinMap({ pin, initialCenter }) {
           <Button
             title={t('stays.pin.confirm')}
             icon="checkmark"
+            disabled={isMoving}
             onPress={() => pin.placePin(center)}
           />
           {status !== 'granted' && (
