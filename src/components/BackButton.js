@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import IconButton from './IconButton';
 
-export default function BackButton({ onPress }) {
+export default function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -11,7 +11,7 @@ export default function BackButton({ onPress }) {
       icon="chevron-back"
       color="text"
       label={t('common.back')}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 }

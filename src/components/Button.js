@@ -10,11 +10,9 @@ import Touchable from './Touchable';
 const VARIANTS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
   outline: { fill: 'transparent', border: 'primary', content: 'primary' },
-  tonal: { fill: 'tint', border: 'tint', content: 'primary' },
   text: { fill: 'transparent', border: 'transparent', content: 'primary' },
   muted: { fill: 'transparent', border: 'transparent', content: 'textSecondary' },
   danger: { fill: 'danger', border: 'danger', content: 'onDanger' },
-  dangerOutline: { fill: 'transparent', border: 'danger', content: 'danger' },
 };
 
 // The title of a disabled button often gives the reason, so it keeps its contrast.

@@ -15,13 +15,13 @@ const MIN_MAP_HEIGHT_BELOW_HEADER = 88;
  * extends under the panel's rounded corners by `radii.panel`. `action` is at the top right, and
  * `mapAction` at the map's bottom right.
  */
-export default function MapPanelScreen({ map, action, mapAction, footer, onBack, children }) {
+export default function MapPanelScreen({ map, action, mapAction, footer, children }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
       <View style={[styles.header, { top }]}>
-        <BackButton onPress={onBack} />
+        <BackButton />
         {action}
       </View>
       <View

@@ -17,16 +17,14 @@ export default function StackScreen({
   action,
   footer,
   scroll = true,
-  onBack,
   hideBack = false,
-  refreshControl,
   children,
 }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
       <View style={[styles.header, { marginTop: top }, hideBack && !title && styles.emptyHeader]}>
-        <View style={styles.side}>{!hideBack && <BackButton onPress={onBack} />}</View>
+        <View style={styles.side}>{!hideBack && <BackButton />}</View>
         {Boolean(title) && (
           <Text
             variant="headline"
@@ -44,7 +42,6 @@ export default function StackScreen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + 16 }]}
         >
           {children}

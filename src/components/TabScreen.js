@@ -8,19 +8,14 @@ import TabHeader from './TabHeader';
  * The layout of a tab. With `scroll={false}` the children fill the screen, under the header and the
  * tab bar, and pad themselves by useTabScreenInsets or useTabContentStyle.
  */
-export default function TabScreen({ title, action, scroll = true, refreshControl, children }) {
+export default function TabScreen({ title, action, scroll = true, children }) {
   const { colors } = useTheme();
   const contentStyle = useTabContentStyle();
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <TabHeader title={title} action={action} />
       {scroll ? (
-        <ScrollView
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, contentStyle]}
-        >
-          {children}
-        </ScrollView>
+        <ScrollView contentContainerStyle={[styles.content, contentStyle]}>{children}</ScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

@@ -14,11 +14,9 @@ export default function TextField({
   icon,
   error,
   hint,
-  right,
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const { colors } = useTheme();
@@ -63,11 +61,9 @@ export default function TextField({
             styles.input,
             inputProps.multiline && styles.multilineInput,
             { color: colors.text },
-            inputStyle,
           ]}
           {...inputProps}
         />
-        {right}
       </View>
       {Boolean(error || hint) && (
         <Text

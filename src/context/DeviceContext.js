@@ -35,10 +35,8 @@ import { createContext, use } from 'react';
  * @property {boolean} [interactive] False disables gestures; true by default.
  * @property {boolean} [showsUserPosition] The system's blue dot. Needs the location permission.
  * @property {OfflineTiles | null} [offlineTiles] Drawn instead of the provider's map.
- * @property {(center: Position, change: { isGesture: boolean, zoom: number }) => void}
- *   [onCenterChange] Called when the camera comes to rest.
+ * @property {(center: Position) => void} [onCenterChange] Called when the camera comes to rest.
  * @property {() => void} [onPanStart] Called when the driver starts to drag the map.
- * @property {() => void} [onPress] A tap outside the markers.
  * @property {string} [accessibilityLabel]
  * @property {object} [style]
  *

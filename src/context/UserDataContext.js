@@ -6,7 +6,7 @@ const SOCKET_REFUSED_RETRY_DELAY_MS = 30_000;
 
 const UserDataContext = createContext(null);
 
-/** Provides a signed-in session's data, and runs its queue and socket while they can be of use. */
+/** Provides a session's data, and runs its queue and socket while online and in the foreground. */
 export function UserDataProvider({ apiUrl, session, children }) {
   const { token, user, storage, queue } = session;
   const socket = useMemo(

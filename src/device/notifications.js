@@ -20,7 +20,7 @@ function toContent({ title, body, categoryId, data, at }) {
     title,
     body,
     categoryIdentifier: categoryId,
-    // iOS reports a date trigger back as an interval, so the time travels with the data.
+    // iOS reports a date trigger back as an interval, so the time is stored in the data.
     data: { ...data, scheduledAt: at },
     sound: true,
     interruptionLevel: 'timeSensitive',

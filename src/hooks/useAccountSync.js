@@ -8,7 +8,7 @@ import { useIsOnline } from './useConnectivity';
 import { PARKING_QUERY_KEY } from './useParking';
 import { useSocketEvent } from './useSocket';
 
-/** Keeps the account, the cars and the stays in step with the server. Call it once. */
+/** Keeps the account, the cars and the stays synchronized with the server. Call it once. */
 export function useAccountSync() {
   const queryClient = useQueryClient();
   const { queue } = useUserData();
@@ -44,7 +44,7 @@ export function useAccountSync() {
 }
 
 // The server writes the backup push in the account's locale. A change of `user.locale` is not a
-// trigger, or two phones in different languages would overwrite each other without end.
+// trigger, or two phones in different languages would overwrite each other in an infinite loop.
 function useLocaleSync() {
   const { language } = useTranslation().i18n;
   const user = useAccount();

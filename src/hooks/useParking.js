@@ -9,9 +9,9 @@ import { useStoredValue } from './useStoredValue';
 export const PARKING_QUERY_KEY = ['parking'];
 
 /**
- * @typedef {import('../api/cars').Car & { isPending: boolean }} LocalCar
  * @typedef {import('../offline/parkingRecord').StoredStay
- *   & { car: LocalCar | null, isPending: boolean }} LocalStay `car` is null once it is deleted.
+ *   & { car: import('../api/cars').Car | null, isPending: boolean }} LocalStay `car` is null once
+ *   it is deleted.
  */
 
 /**
@@ -37,13 +37,11 @@ export function useParking() {
 }
 
 function joinRecords(snapshot, mutations) {
-  const current = applyPendingMutations(snapshot, mutations);
-  const pendingIds = new Set(mutations.map(({ carId, stayId }) => carId ?? stayId));
-  const cars = current.cars.map((car) => ({ ...car, isPending: pendingIds.has(car.id) }));
-  const stays = current.stays.map((stay) => ({
+  const { cars, stays } = applyPendingMutations(snapshot, mutations);
+  const joinedStays = stays.map((stay) => ({
     ...stay,
     car: cars.find(({ id }) => id === stay.carId) ?? null,
-    isPending: pendingIds.has(stay.id),
+    isPending: mutations.some(({ stayId }) => stayId === stay.id),
   }));
-  return { cars, stays };
+  return { cars, stays: joinedStays };
 }

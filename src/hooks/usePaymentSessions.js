@@ -24,7 +24,7 @@ export function invalidatePayments(queryClient) {
   queryClient.invalidateQueries({ queryKey: PARKING_QUERY_KEY });
 }
 
-/** Keeps the sessions in step with the server. Call it once. */
+/** Keeps the sessions synchronized with the server. Call it once. */
 export function usePaymentSync() {
   const queryClient = useQueryClient();
   useSocketEvent('payment_session_updated', () => invalidatePayments(queryClient));

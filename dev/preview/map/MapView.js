@@ -40,13 +40,11 @@ export default function MapView({
   offlineTiles,
   onCenterChange,
   onPanStart,
-  onPress,
   accessibilityLabel,
   style,
   children,
 }) {
   const containerRef = useRef(null);
-  const isGestureRef = useRef(false);
   const [map, setMap] = useState(null);
   const [cameraRequest, setCameraRequest] = useState(null);
   const { top = 0, bottom = 0 } = padding ?? {};
@@ -68,7 +66,6 @@ export default function MapView({
       ? getFittingCamera(positions, { width, height: height - top - bottom })
       : camera;
     const mapCenter = target.unproject(target.project(center, zoom).subtract(centerOffset), zoom);
-    isGestureRef.current = false;
     target.setView(mapCenter, zoom, { animate: animated });
   });
 
@@ -76,15 +73,10 @@ export default function MapView({
     const { lat, lng } = target.containerPointToLatLng(
       target.getSize().divideBy(2).add(centerOffset),
     );
-    onCenterChange?.({ lat, lng }, { isGesture: isGestureRef.current, zoom: target.getZoom() });
+    onCenterChange?.({ lat, lng });
   });
 
-  const startGesture = useEffectEvent(() => {
-    isGestureRef.current = true;
-    onPanStart?.();
-  });
-
-  const reportPress = useEffectEvent(() => onPress?.());
+  const reportPanStart = useEffectEvent(() => onPanStart?.());
 
   const openMap = useEffectEvent(() => {
     const target = createMap(containerRef.current, interactive);
@@ -106,8 +98,7 @@ export default function MapView({
       target = openMap();
       target.on({
         moveend: () => reportCenter(target),
-        'dragstart dblclick': () => startGesture(),
-        click: () => reportPress(),
+        'dragstart dblclick': () => reportPanStart(),
       });
       previewTileArchive.loadTileSets().then((tileSets) => {
         if (!isRemoved) tileSets.forEach((tileSet) => createArchiveLayer(tileSet).addTo(target));

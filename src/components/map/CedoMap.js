@@ -27,9 +27,9 @@ export default function CedoMap({
   const [center, setCenter] = useState(initialCenter);
   const offlineTiles = useOfflineTiles(center);
 
-  function handleCenterChange(nextCenter, change) {
+  function handleCenterChange(nextCenter) {
     setCenter(nextCenter);
-    onCenterChange?.(nextCenter, change);
+    onCenterChange?.(nextCenter);
   }
 
   return (

@@ -6,7 +6,7 @@ import { DEFAULT_ZOOM, getFittingCamera, getZoom, toRegion } from './camera';
 import OfflineTileLayer from './OfflineTileLayer';
 
 const ANIMATION_DURATION_MS = 400;
-// The provider's shops would compete with the app's markers.
+// The provider's shops could be mistaken for the app's markers.
 const GOOGLE_MAP_STYLE = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }];
 
 export default function MapView({
@@ -19,7 +19,6 @@ export default function MapView({
   offlineTiles,
   onCenterChange,
   onPanStart,
-  onPress,
   accessibilityLabel,
   style,
   children,
@@ -27,9 +26,8 @@ export default function MapView({
   const mapRef = useRef(null);
   const zoomRef = useRef(initialZoom);
   const isMotionReducedRef = useRef(false);
-  // Apple Maps never sets isGesture, so a camera change that starts under a finger counts as one.
+  // Apple Maps never sets isGesture, so a camera change that starts during a touch counts as one.
   const isTouchedRef = useRef(false);
-  const isGestureRef = useRef(false);
   const [layout, setLayout] = useState(null);
   const [isReady, setIsReady] = useState(false);
   const [initialCamera] = useState({ center: initialCenter, zoom: initialZoom });
@@ -74,21 +72,18 @@ export default function MapView({
   }, [isReady, cameraRequest]);
 
   function handleRegionChangeStart(_region, details) {
-    isGestureRef.current = details.isGesture || isTouchedRef.current;
-    if (isGestureRef.current) onPanStart?.();
+    if (details.isGesture || isTouchedRef.current) onPanStart?.();
   }
 
   async function handleRegionChangeComplete(region) {
-    const zoom = getZoom(region.longitudeDelta, visibleSize.width);
-    const isGesture = isGestureRef.current;
-    zoomRef.current = zoom;
+    zoomRef.current = getZoom(region.longitudeDelta, visibleSize.width);
     isTouchedRef.current = false;
     if (!onCenterChange) return;
     // Apple Maps adds the safe area to the padding, which shifts the region's centre.
     const { latitude, longitude } = await mapRef.current
       .coordinateForPoint({ x: visibleSize.width / 2, y: top + visibleSize.height / 2 })
       .catch(() => region);
-    onCenterChange({ lat: latitude, lng: longitude }, { isGesture, zoom });
+    onCenterChange({ lat: latitude, lng: longitude });
   }
 
   return (
@@ -119,7 +114,6 @@ export default function MapView({
           onMapReady={() => setIsReady(true)}
           onRegionChangeStart={handleRegionChangeStart}
           onRegionChangeComplete={handleRegionChangeComplete}
-          onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.()}
         >
           {offlineTiles && <OfflineTileLayer key={offlineTiles.directory} tiles={offlineTiles} />}
           {children}

@@ -16,7 +16,7 @@ import { useIsForeground } from '../useConnectivity';
 import { useOpenStays } from '../useStays';
 import { useReminderPermissions } from './useReminderPermissions';
 
-/** Keeps the local notifications in step with the open stays. Call it once. */
+/** Keeps the local notifications synchronized with the open stays. Call it once. */
 export function useReminderSchedule({ onError }) {
   const { t } = useTranslation();
   const { notifications } = useDevice();

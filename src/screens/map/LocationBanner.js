@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 
-/** Says why the map's centre stands in for the driver's position. */
+/** Says why the map's centre is used instead of the driver's position. */
 export default function LocationBanner() {
   const { t } = useTranslation();
   const { status, enableLocation } = useLocationPermission();

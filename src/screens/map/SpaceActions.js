@@ -14,7 +14,7 @@ export default function SpaceActions({ space, fix, actions }) {
   const canReport = space.minutesLeft === 0 && !space.isOwn;
 
   function driveToSpace() {
-    // The count is a courtesy to other seekers: directions neither wait for it nor depend on it.
+    // The count is best effort: directions neither wait for it nor depend on it.
     if (!space.isOwn) {
       startEnRoute.mutate();
     }
