@@ -15,7 +15,7 @@ function formatCurrentTime() {
   return new Date().toTimeString().slice(0, 5);
 }
 
-/** The phone's status bar and home indicator, drawn as masks that invert what is behind them. */
+/** The phone's home indicator, and its status bar, drawn as masks that invert what is behind them. */
 export default function StatusBar() {
   const [time, setTime] = useState(formatCurrentTime);
 

@@ -1,29 +1,34 @@
 import { Dimensions, StyleSheet } from 'react-native';
 
 const DEFAULT_FONT_SIZE = 14;
-const TEXT_SELECTOR = 'div[dir], span, h1, input, textarea';
+const TEXT_COMPONENT_NAMES = ['Text', 'TextInput'];
 
-/** react-native-web drops the scaling props, so they are read from the component's React fiber. */
-function findTextProps(element) {
-  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-  let fiber = element[fiberKey]?.return;
-  while (fiber && typeof fiber.type !== 'string') {
-    if (['Text', 'TextInput'].includes(fiber.type?.displayName)) return fiber.memoizedProps;
-    fiber = fiber.return;
-  }
-  return null;
+function scaleText(element, props, fontScale) {
+  if (props.allowFontScaling === false) return;
+  const multiplier = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+  const { fontSize = DEFAULT_FONT_SIZE, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  element.toggleAttribute('data-scaled', multiplier !== 1);
+  element.style.setProperty('--font-size', `${fontSize * multiplier}px`);
+  element.style.setProperty('--line-height', lineHeight ? `${lineHeight * multiplier}px` : '');
 }
 
-function scaleTexts(fontScale) {
-  for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
-    const props = findTextProps(element);
-    if (!props || props.allowFontScaling === false) continue;
-    const multiplier = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
-    const { fontSize = DEFAULT_FONT_SIZE, lineHeight } = StyleSheet.flatten(props.style) ?? {};
-    element.toggleAttribute('data-scaled', multiplier !== 1);
-    element.style.setProperty('--font-size', `${fontSize * multiplier}px`);
-    element.style.setProperty('--line-height', lineHeight ? `${lineHeight * multiplier}px` : '');
+/** react-native-web drops the scaling props, so they are read from React's fiber tree. */
+function scaleTexts(parentFiber, fontScale, textProps) {
+  for (let fiber = parentFiber.child; fiber; fiber = fiber.sibling) {
+    if (fiber.stateNode instanceof Element) {
+      if (textProps) scaleText(fiber.stateNode, textProps, fontScale);
+      scaleTexts(fiber, fontScale);
+    } else {
+      const isText = TEXT_COMPONENT_NAMES.includes(fiber.type?.displayName);
+      scaleTexts(fiber, fontScale, isText ? fiber.memoizedProps : textProps);
+    }
   }
+}
+
+function getRootFiber() {
+  const container = document.getElementById('root');
+  const fiberKey = Object.keys(container).find((key) => key.startsWith('__reactContainer$'));
+  return container[fiberKey].stateNode.current;
 }
 
 /** Makes `useWindowDimensions` report the fake phone's font scale in place of a constant 1. */
@@ -66,10 +71,12 @@ export function emulateFontScale(device) {
   function applyFontScale() {
     if (appliedScale === 1 && getFontScale() === 1) return;
     appliedScale = getFontScale();
-    scaleTexts(appliedScale);
+    scaleTexts(getRootFiber(), appliedScale);
   }
 
   interceptDimensions(device, getFontScale);
-  device.subscribeToState(applyFontScale);
+  const scheduleUpdate = () => requestAnimationFrame(applyFontScale);
+  device.subscribeToState(scheduleUpdate);
+  window.addEventListener('resize', scheduleUpdate);
   new MutationObserver(applyFontScale).observe(document.body, { childList: true, subtree: true });
 }

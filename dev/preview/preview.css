@@ -98,6 +98,14 @@ body > div[style*='safe-area-inset-top'] {
   width: auto;
   height: 5px;
   border-radius: 3px;
+  background: #000;
+  backdrop-filter: none;
+}
+
+@media (prefers-color-scheme: dark) {
+  .home-indicator {
+    background: #fff;
+  }
 }
 
 .workbench {
