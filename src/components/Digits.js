@@ -5,7 +5,7 @@ import Text from './Text';
 // The advance width of the widest digit, 4.
 const DIGIT_WIDTH_EM = 0.545;
 // The other digits are narrower, so adjacent cells overlap without their glyphs touching.
-const CELL_MARGIN_EM = -0.025;
+const CELL_MARGIN_EM = -0.012;
 
 /**
  * A large figure that does not shift as it ticks. The display font has no tabular figures, so each

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 8 },
   stacked: { flexDirection: 'column' },
   column: { flex: 1 },
-  tile: { gap: 2, paddingHorizontal: 6, paddingVertical: 12, borderRadius: radii.tile },
+  tile: { gap: 2, paddingHorizontal: 4, paddingVertical: 12, borderRadius: radii.tile },
 });
