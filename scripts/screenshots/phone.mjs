@@ -66,7 +66,7 @@ export async function openPhone(browser, options) {
         .click(),
     openTab: (name) =>
       page.getByRole('tab', { name: createTextPattern(`common.tabs.${name}`) }).click(),
-    goBack: () => phone.press('common.back'),
+    goBack: () => phone.press(new RegExp(`${createTextPattern('common.back').source}$`)),
     fill: (text, value) => page.getByRole('textbox', { name: toPattern(text) }).fill(value),
 
     /** Waits for a text or an accessible name. */
