@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useUserData } from '../context/UserDataContext';
 import { ACCOUNT_QUERY_KEY, useAccount, useUpdateAccount } from './useAccount';
-import { useIsOnline } from './useConnectivity';
-import { PARKING_QUERY_KEY } from './useParking';
+import { useIsForeground, useIsOnline } from './useConnectivity';
+import { PARKING_QUERY_KEY, useParking } from './useParking';
 import { useSocketEvent } from './useSocket';
+
+const PARKING_RETRY_INTERVAL_MS = 5000;
 
 /** Keeps the account, the cars and the stays synchronized with the server. Call it once. */
 export function useAccountSync() {
@@ -40,7 +42,18 @@ export function useAccountSync() {
     }));
   });
 
+  useParkingRetry();
   useLocaleSync();
+}
+
+// The socket can remain connected while a request fails, and no event would then repeat it.
+function useParkingRetry() {
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  useParking({
+    refetchInterval: ({ state }) =>
+      isForeground && isOnline && state.status === 'error' && PARKING_RETRY_INTERVAL_MS,
+  });
 }
 
 // The server writes the backup push in the account's locale. A change of `user.locale` is not a

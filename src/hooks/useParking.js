@@ -18,7 +18,7 @@ export const PARKING_QUERY_KEY = ['parking'];
  * The cars and the open and recent stays, including the writes that the server has not received.
  * `isLoading` and `error` are set only while the phone has nothing to show.
  */
-export function useParking() {
+export function useParking(queryOptions) {
   const { queue } = useUserData();
   const [{ snapshot, mutations }] = useStoredValue(PARKING_RECORD);
   const { cars, stays } = useMemo(() => joinRecords(snapshot, mutations), [snapshot, mutations]);
@@ -29,6 +29,7 @@ export function useParking() {
     queryFn: ({ signal }) => queue.refreshSnapshot({ signal }).then(() => null),
     refetchOnMount: false,
     retryOnMount: false,
+    ...queryOptions,
   });
   const isKnown = snapshot.isFetched || cars.length > 0;
   const error = isKnown ? null : query.error;
