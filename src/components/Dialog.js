@@ -28,7 +28,7 @@ export default function Dialog({ animated = true, icon, tone, title, message, on
           onAccessibilityEscape={onClose}
           style={[styles.dialog, shadows.floating]}
         >
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView bounces={false} style={styles.scroll} contentContainerStyle={styles.content}>
             <View style={styles.heading}>
               {icon && (
                 <View style={styles.icon}>
@@ -55,6 +55,8 @@ export default function Dialog({ animated = true, icon, tone, title, message, on
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screenGutter },
   dialog: { width: '100%', maxWidth: 350, maxHeight: '85%', borderRadius: radii.panel },
+  // By default a ScrollView grows to the dialog's maximum height on a phone.
+  scroll: { flexGrow: 0 },
   content: { gap: 6, padding: spacing.screenGutter, paddingTop: 24, paddingBottom: 12 },
   icon: { alignSelf: 'center' },
   heading: { gap: 10, marginBottom: 14 },

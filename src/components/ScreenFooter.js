@@ -24,7 +24,7 @@ export default function ScreenFooter({ children }) {
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height * MAX_SHARE_OF_WINDOW }}
+        style={[styles.scroll, { maxHeight: height * MAX_SHARE_OF_WINDOW }]}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -34,6 +34,7 @@ export default function ScreenFooter({ children }) {
 }
 
 const styles = StyleSheet.create({
+  scroll: { flexGrow: 0 },
   content: { gap: 10, paddingTop: 4, paddingHorizontal: spacing.screenGutter },
   // Content that scrolls under the footer fades out instead of ending at a hard edge.
   fade: {

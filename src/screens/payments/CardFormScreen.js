@@ -70,6 +70,7 @@ export default function CardFormScreen() {
         icon="card-outline"
         placeholder="0000 0000 0000 0000"
         autoComplete="cc-number"
+        maxFontSizeMultiplier={1.3}
         format={formatCardNumber}
       />
       <View style={styles.row}>
