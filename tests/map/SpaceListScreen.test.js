@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import CarParkDetailScreen from '../../src/screens/map/CarParkDetailScreen';
 import SpaceListScreen from '../../src/screens/map/SpaceListScreen';
 import { createRefusal } from '../support/fakeApi';
-import { CAR, CAR_PARK, createOpenStay, createSpace, renderMapScreen } from './fixtures';
+import {
+  CAR,
+  CAR_PARK,
+  createOpenStay,
+  createSpace,
+  getPositionAt,
+  renderMapScreen,
+} from './fixtures';
 
 test('lists the spaces nearest first', async () => {
   const spaces = [createSpace({ id: 'far', meters: 900, street: 'Via Lecco' }), createSpace()];
@@ -31,6 +38,15 @@ test('offers car parks when no space is shared', async () => {
   await user.press(await screen.findByText('Machiavelli'));
 
   expect(navigations).toMatchObject([{ name: 'CarParkDetail', params: { carPark: CAR_PARK } }]);
+});
+
+test('sorts the car parks by the distance that it shows', async () => {
+  const fartherCarPark = { id: 2, name: 'Centrale', capacity: 900, ...getPositionAt(450) };
+  await renderMapScreen(SpaceListScreen, { carParks: [fartherCarPark, CAR_PARK] });
+
+  const names = await screen.findAllByText(/^(Machiavelli|Centrale)$/);
+
+  expect(names.map(({ children }) => children[0])).toEqual(['Machiavelli', 'Centrale']);
 });
 
 test('gives the reason when the spaces do not load', async () => {
