@@ -60,7 +60,8 @@ async function startTemporaryApi() {
   const stop = await startServerProcess({
     command: 'poetry',
     args: '-C server run python -m dev serve --temporary --no-traffic --no-worker'.split(' '),
-    env: { HOST: '127.0.0.1', PORT: String(port) },
+    // Parallel test files each start a server, and PostgreSQL accepts 100 connections by default.
+    env: { HOST: '127.0.0.1', PORT: String(port), DATABASE_POOL_SIZE: '3' },
     readyUrl: `${url}/health`,
   });
   return { url, port, stop };
