@@ -33,6 +33,17 @@ test('shows a stored code as expired once its coupon has expired', async () => {
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Used', { state: 'used', usedAt: '2027-03-02T09:30:00Z' }],
+  ['Refunded', { state: 'refunded' }],
+  ['Expired', { coupon: createCoupon(PAST_EXPIRY) }],
+])('omits the validity date from a coupon labelled "%s"', async (label, fields) => {
+  await renderRedemption(fields);
+  await screen.findByText(label);
+
+  expect(screen.queryByText(/^Valid until/)).not.toBeOnTheScreen();
+});
+
 test('says so when the coupon is not in the account', async () => {
   await renderRedemption({ id: 'other' });
 

@@ -7,7 +7,7 @@ import { formatDistance, getDistanceMeters } from '../../utils/distance';
 import { formatDate } from '../../utils/time';
 
 /** The expiry, the address with directions, and the terms. */
-export default function CouponFacts({ coupon, terms, now }) {
+export default function CouponFacts({ coupon, terms, now, showsExpiry = true }) {
   const { t } = useTranslation();
   const { fix } = useFix();
   const openDirections = useOpenDirections();
@@ -16,10 +16,12 @@ export default function CouponFacts({ coupon, terms, now }) {
 
   return (
     <ListGroup>
-      <ListRow
-        icon="calendar-outline"
-        title={t('store.validUntil', { date: formatDate(validUntil, now) })}
-      />
+      {showsExpiry && (
+        <ListRow
+          icon="calendar-outline"
+          title={t('store.validUntil', { date: formatDate(validUntil, now) })}
+        />
+      )}
       <ListRow
         icon="location-outline"
         title={business.address}

@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { useRedemptions } from '../../hooks/useRedemptions';
 import { getRedemptionState } from '../../utils/coupons';
-import { formatDateTime, MINUTE_MS } from '../../utils/time';
+import { formatDate, formatDateTime, MINUTE_MS } from '../../utils/time';
 import CouponFacts from './CouponFacts';
 import CouponHeading from './CouponHeading';
 import RedemptionCode from './RedemptionCode';
@@ -45,13 +45,15 @@ export default function RedemptionScreen({ route, navigation }) {
     <StackScreen
       title={title}
       footer={
-        isUsable && (
+        isUsable ? (
           <Button
             variant="outline"
             icon="navigate"
             title={t('store.directions')}
             onPress={() => openDirections(coupon.business, 'driving')}
           />
+        ) : (
+          <Button variant="outline" title={t('common.done')} onPress={() => navigation.goBack()} />
         )
       }
     >
@@ -59,13 +61,18 @@ export default function RedemptionScreen({ route, navigation }) {
         <CouponHeading business={coupon.business} title={redemption.title} />
         <View style={styles.code}>
           <Text color="textSecondary" align="center" aria-live="polite">
-            {t(`store.stateMessages.${state}`, { time: usedAt && formatDateTime(usedAt) })}
+            {t(`store.stateMessages.${state}`, {
+              time: usedAt && formatDateTime(usedAt),
+              date: formatDate(coupon.validUntil, now),
+            })}
           </Text>
           <RedemptionCode code={redemption.code} isUsable={isUsable} />
           <RedemptionStatePill state={state} />
         </View>
       </Card>
-      <CouponFacts coupon={coupon} terms={redemption.terms} now={now} />
+      {(isUsable || state === 'used') && (
+        <CouponFacts coupon={coupon} terms={redemption.terms} now={now} showsExpiry={isUsable} />
+      )}
     </StackScreen>
   );
 }
