@@ -31,6 +31,12 @@ test('shows the running cost, the zero commission and the automatic stop', async
   expect(screen.getByText('Stops by itself at 15:00')).toBeOnTheScreen();
 });
 
+test('warns when the session pays for a plate that the car no longer has', async () => {
+  await renderPayment(buildSession({ plate: 'ZZ999ZZ' }));
+
+  expect(await screen.findByText('Paying for ZZ 999 ZZ')).toBeOnTheScreen();
+});
+
 test('fetches the cost again when a minute completes', async () => {
   let session = buildSession();
   await renderPayment(session, { 'GET /payment-sessions/session': () => session });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder, StackScreen } from '../../components';
+import { QueryPlaceholder, Skeleton, StackScreen } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { usePaymentSession } from '../../hooks/usePaymentSessions';
+import { radii } from '../../theme';
 import { getSessionStatus } from '../../utils/payments';
 import Receipt from './Receipt';
 import RunningPayment from './RunningPayment';
@@ -18,6 +19,7 @@ export default function PaymentScreen({ route }) {
   if (!session) {
     return (
       <StackScreen title={t('payments.title')}>
+        {!error && <Skeleton height={186} radius={radii.card} />}
         <QueryPlaceholder error={error} onRetry={refetch} />
       </StackScreen>
     );

@@ -8,6 +8,7 @@ import { useOpenStays } from '../../hooks/useStays';
 import { formatMoney } from '../../utils/money';
 import { isPayingForOtherPlate } from '../../utils/payments';
 import { formatPlate } from '../../utils/plates';
+import OtherPlateBanner from './OtherPlateBanner';
 import UnpaidTimeBanner from './UnpaidTimeBanner';
 import UnsentStopBanner from './UnsentStopBanner';
 
@@ -49,21 +50,6 @@ function FailedChargeBanner({ session, floating }) {
       title={t('payments.warnings.failedTitle', { amount: formatMoney(session.amountCents) })}
       message={t('payments.warnings.failed', { plate: formatPlate(session.plate) })}
       actionLabel={t('payments.warnings.pay')}
-      onAction={() => navigation.navigate('Payment', { sessionId: session.id })}
-      floating={floating}
-    />
-  );
-}
-
-function OtherPlateBanner({ session, floating }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Banner
-      tone="danger"
-      title={t('payments.warnings.otherPlateTitle', { plate: formatPlate(session.plate) })}
-      message={t('payments.warnings.otherPlate')}
-      actionLabel={t('payments.warnings.open')}
       onAction={() => navigation.navigate('Payment', { sessionId: session.id })}
       floating={floating}
     />

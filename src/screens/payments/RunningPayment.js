@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListGroup, ListRow, SectionLabel, StackScreen } from '../../components';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useStopPayment } from '../../hooks/usePaymentActions';
+import { useStay } from '../../hooks/useStays';
 import { formatCardLabel } from '../../utils/cards';
 import { formatMoney } from '../../utils/money';
-import { isMaxStayReached } from '../../utils/payments';
+import { isMaxStayReached, isPayingForOtherPlate } from '../../utils/payments';
 import { formatTimePhrase } from '../../utils/stays';
+import OtherPlateBanner from './OtherPlateBanner';
 import SessionSummary from './SessionSummary';
 import { AutomaticStopRow, CommissionRow, ZoneRow } from './TariffRows';
 
@@ -14,6 +16,7 @@ export default function RunningPayment({ session, now, isStale, onRefresh }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const stop = useStopPayment();
+  const car = useStay(session.stayId)?.car;
   const stopTitle =
     session.amountCents > 0 && isOnline && !isStale
       ? t('payments.running.stopAndPay', { amount: formatMoney(session.amountCents) })
@@ -40,6 +43,9 @@ export default function RunningPayment({ session, now, isStale, onRefresh }) {
         </>
       }
     >
+      {isPayingForOtherPlate({ payment: session, car }) && (
+        <OtherPlateBanner session={session} hasAction={false} />
+      )}
       {!isOnline && (
         <Banner
           tone="offline"
