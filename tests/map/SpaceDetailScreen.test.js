@@ -41,6 +41,18 @@ test.each([
   expect(screen.getByText(timing)).toBeOnTheScreen();
 });
 
+test('offers a retry when a refetch fails while the phone is online', async () => {
+  let response = createSpace();
+  await renderDetail({ responses: { 'GET /spaces/space-1': () => response } });
+  await screen.findByRole('heading', { name: 'Free now' });
+
+  response = createRefusal(500, 'server_error', 'Server error.');
+  await act(() => focusManager.onFocus());
+
+  expect(await screen.findByText('Couldn’t update: this space may have gone.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('shows the distance and the route from the driver', async () => {
   await renderDetail();
 

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MapPanelScreen, QueryPlaceholder, StackScreen } from '../../components';
+import { MapPanelScreen, QueryPlaceholder, Skeleton, StackScreen } from '../../components';
 import RouteMap from '../../components/map/RouteMap';
 import RestrictedZoneWarning from '../../components/RestrictedZoneWarning';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useSearchPosition } from '../../hooks/useSearchPosition';
 import { useSpace, useSpaceActions } from '../../hooks/useSpace';
+import { radii } from '../../theme';
 import SpaceActions from './SpaceActions';
 import SpaceAlternatives from './SpaceAlternatives';
 import SpaceFigures from './SpaceFigures';
@@ -19,7 +19,6 @@ import TakenSpaceView from './TakenSpaceView';
 export default function SpaceDetailScreen({ navigation, route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const search = useSearchPosition();
   const { space, isGone, now, error, refetch } = useSpace(spaceId);
   const actions = useSpaceActions(spaceId);
@@ -40,7 +39,8 @@ export default function SpaceDetailScreen({ navigation, route }) {
   if (!space) {
     return (
       <StackScreen title={t('spaces.detail.title')}>
-        <QueryPlaceholder error={error} onRetry={refetch} />
+        {!error && <Skeleton height={280} radius={radii.card} />}
+        <QueryPlaceholder error={error} onRetry={refetch} rowCount={2} />
       </StackScreen>
     );
   }
@@ -63,7 +63,8 @@ export default function SpaceDetailScreen({ navigation, route }) {
       <RestrictedZoneWarning position={space} />
       <SpaceNotice
         space={space}
-        isStale={!isOnline || Boolean(error)}
+        isStale={Boolean(error)}
+        onRefresh={refetch}
         stopEnRoute={actions.stopEnRoute}
       />
       <SpaceFigures space={space} search={search} />
