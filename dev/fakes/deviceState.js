@@ -3,6 +3,8 @@ const DEFAULT_STATE = {
   isOnline: true,
   /** Null makes every request for a fix fail. */
   position: { lat: 45.477, lng: 9.2085 },
+  /** True delays every fix until it is false again. */
+  isFixPending: false,
   accuracyMeters: 8,
   headingDegrees: 0,
   isLocationPrecise: true,

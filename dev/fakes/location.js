@@ -8,9 +8,18 @@ export function createFakeLocation(store) {
   }
 
   function getFix() {
-    const { locationPermission, position, accuracyMeters } = store.getState();
-    if (locationPermission !== 'granted' || !position) return null;
+    const { locationPermission, position, accuracyMeters, isFixPending } = store.getState();
+    if (locationPermission !== 'granted' || !position || isFixPending) return null;
     return { ...position, accuracyMeters, timestamp: Date.now() };
+  }
+
+  function waitForStateChange() {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   return {
@@ -21,7 +30,10 @@ export function createFakeLocation(store) {
       return getPermission();
     },
 
-    getCurrentFix: async () => getFix(),
+    async getCurrentFix() {
+      while (store.getState().isFixPending) await waitForStateChange();
+      return getFix();
+    },
 
     watchFix: (listener) =>
       store.watchValue('position', () => {

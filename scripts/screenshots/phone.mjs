@@ -96,16 +96,19 @@ export async function openPhone(browser, options) {
     /** Returns a function that lets the requests continue. */
     async holdRequests(pathPattern) {
       const { promise, resolve } = Promise.withResolvers();
-      await interceptApi(pathPattern, (route) => promise.then(() => route.continue()));
+      await interceptApi(pathPattern, (route) => promise.then(() => route.fallback()));
       return resolve;
     },
 
-    failRequests(pathPattern) {
-      phone.expectProblem(/status of 500/);
+    failRequests(pathPattern, { status = 500, json } = {}) {
+      phone.expectProblem(new RegExp(`status of ${status}`));
       return interceptApi(pathPattern, (route) =>
-        route.fulfill({ status: 500, headers: CORS_HEADERS }),
+        route.fulfill({ status, json, headers: CORS_HEADERS }),
       );
     },
+
+    /** Returns the app to the foreground, which refetches its stale queries. */
+    refetchQueries: () => preview.setDeviceState({}),
 
     rewriteResponses: (pathPattern, rewriteBody) =>
       interceptApi(pathPattern, async (route) => {

@@ -52,6 +52,7 @@ export function createSeeder(apiPort) {
       email,
       inviteCode: session.user.inviteCode,
       addCar,
+      updateCar: (car, fields) => api.patch(`/cars/${car.id}`, fields),
       addCard: (number = TEST_CARDS.accepted) =>
         postRecord('/cards', { number, expiryMonth: 8, expiryYear: getExpiryYear(), cvc: '123' }),
 
@@ -68,7 +69,14 @@ export function createSeeder(apiPort) {
 
       leave: async (stay) =>
         post(`/stays/${stay.id}/end`, { endedAt: new Date(await advanceClock(0)) }),
+      deleteStay: (stay) => api.delete(`/stays/${stay.id}`),
       takeSpace: (stay) => post(`/spaces/${stay.spaceId}/take`, {}),
+
+      async redeem(title) {
+        const { items } = (await api.get('/coupons')).data;
+        const { id, creditCost } = items.find((coupon) => coupon.title.startsWith(title));
+        return postRecord('/redemptions', { couponId: id, creditCost });
+      },
 
       async startPayment(stay, card) {
         const params = { lat: stay.lat, lng: stay.lng };

@@ -2,7 +2,7 @@ import { getOffsetPosition } from '../seed.mjs';
 
 export async function captureParking(phone, seeder) {
   const driver = await seeder.createDriver();
-  await driver.addCar();
+  const car = await driver.addCar();
   await driver.addCar({ nickname: 'Golf', plate: 'FG456HJ', colour: 'blue' });
   await phone.signIn(driver);
 
@@ -47,4 +47,11 @@ export async function captureParking(phone, seeder) {
   await phone.press('stays.leave');
   await phone.press('cars.history');
   await phone.capture('history', 'stays.history.delete');
+  await phone.goBack();
+
+  const stay = await driver.park({ car });
+  await phone.press('cars.parkedUntil');
+  await phone.waitForText('stays.active.title');
+  await driver.leave(stay);
+  await phone.capture('stay-closed', 'stays.ended.title');
 }

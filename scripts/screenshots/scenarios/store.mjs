@@ -44,3 +44,30 @@ export async function captureStore(phone, seeder) {
   await phone.openTab('Wallet');
   await phone.capture('wallet', 'wallet.reasons.taken_bonus');
 }
+
+export async function captureUnusableCoupons(phone, seeder) {
+  const driver = await seeder.createDriver();
+  await seeder.earnCredits(driver, await driver.addCar());
+  const expiredRedemption = await driver.redeem('Exterior car wash');
+  await driver.redeem('Coffee and brioche');
+  // Expiring a demo coupon or removing its business on the server would affect later scenarios.
+  const expiry = { validUntil: '2025-03-31', expiresAt: '2025-03-31T21:59:59Z' };
+  await phone.rewriteResponses(/^\/redemptions$/, (page) => ({
+    ...page,
+    items: page.items.map((item) =>
+      item.id === expiredRedemption.id
+        ? { ...item, coupon: { ...item.coupon, ...expiry } }
+        : { ...item, state: 'refunded' },
+    ),
+  }));
+  await phone.signIn(driver);
+
+  await phone.openTab('Store');
+  await phone.press('store.sections.myCoupons');
+  await phone.capture('my-coupons-unusable', 'store.states.refunded');
+  await phone.press(/^Exterior car wash/);
+  await phone.capture('coupon-expired', 'store.stateMessages.expired');
+  await phone.goBack();
+  await phone.press(/^Coffee and brioche/);
+  await phone.capture('coupon-refunded', 'store.stateMessages.refunded');
+}
