@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import ParkHereScreen from '../../src/screens/stays/ParkHereScreen';
 import { renderScreen } from '../support/renderScreen';
@@ -12,6 +14,22 @@ import {
   PANDA,
   setTimeOfDay,
 } from './records';
+
+const Stack = createNativeStackNavigator();
+
+function MapPlaceholder({ navigation }) {
+  useEffect(() => navigation.navigate('ParkHere'), [navigation]);
+  return null;
+}
+
+function ParkHereOverMap() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Map" component={MapPlaceholder} />
+      <Stack.Screen name="ParkHere" component={ParkHereScreen} />
+    </Stack.Navigator>
+  );
+}
 
 beforeEach(() => setTimeOfDay('14:00'));
 
@@ -136,6 +154,15 @@ describe('with no car', () => {
     expect(getRequestBodies(requests, 'POST /cars')).toEqual([
       { id: carId, nickname: 'Panda', plate: 'AB123CD', colour: null },
     ]);
+  });
+
+  test('asks before discarding the typed car', async () => {
+    const { user } = await renderScreen(ParkHereOverMap);
+    await user.type(await screen.findByLabelText('Nickname'), 'Panda');
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
   test('shows the errors of the empty fields and saves nothing', async () => {

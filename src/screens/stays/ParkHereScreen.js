@@ -10,6 +10,7 @@ import { useServerClock } from '../../context/ApiContext';
 import { useToast } from '../../context/ToastContext';
 import { useReminderPermissions } from '../../hooks/reminders/useReminderPermissions';
 import { useAccount } from '../../hooks/useAccount';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useAddress } from '../../hooks/useGeodata';
 import { useNow } from '../../hooks/useNow';
 import { formatDistance } from '../../utils/distance';
@@ -50,6 +51,7 @@ export default function ParkHereScreen({ navigation, route }) {
   const payByPhone = usePayByPhoneChoice(pin);
 
   usePreventRemove(pin.isAdjusting, pin.cancelAdjusting);
+  useDiscardConfirmation(carChoice.hasUnsavedCar && !pin.isAdjusting);
 
   async function handlePark() {
     const carId = await carChoice

@@ -20,6 +20,7 @@ export function useCarChoice() {
     car,
     isLoading,
     control: form.control,
+    hasUnsavedCar: form.formState.isDirty && !car,
     openStay: stays.find(({ carId, endedAt }) => carId === car?.id && !endedAt),
     chooseCar,
 
