@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import click
 import shapely
 import sqlalchemy as sa
 
@@ -56,10 +57,14 @@ def import_payment_zones(map_data_directory: Path) -> None:
     milano_zones = sa.select(PaymentZone).filter_by(city_id=derive_city_id(MILANO))
     if not db.session.scalar(milano_zones.where(PaymentZone.name.endswith("Demo"))):
         return
+    zone_path = map_data_directory / ZONE_FILE_NAME
+    if not zone_path.exists():
+        click.echo(f"MAP_DATA_DIR lacks {ZONE_FILE_NAME}, so the demo payment zones stay.")
+        return
 
     for zone in db.session.scalars(milano_zones):
         zone.tariff_edited = False
-    zone_file = read_zones(load_input_file(map_data_directory / ZONE_FILE_NAME, ReadOptions()))
+    zone_file = read_zones(load_input_file(zone_path, ReadOptions()))
     import_zones(zone_file.shapes, MILANO, OUTER_TARIFF)
     edit_tariffs(db.session.scalars(milano_zones.filter_by(code="1")), CENTRE_TARIFF)
     edit_tariffs(list_zones_at(PREVIEW_START), PREVIEW_TARIFF)
