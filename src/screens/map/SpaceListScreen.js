@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   EmptyState,
@@ -8,7 +8,6 @@ import {
   SectionLabel,
   StackScreen,
   useStackListStyle,
-  VirtualList,
 } from '../../components';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSearchPosition } from '../../hooks/useSearchPosition';
@@ -37,7 +36,8 @@ export default function SpaceListScreen({ navigation }) {
 
   return (
     <StackScreen title={t('spaces.list.title')} scroll={false}>
-      <VirtualList
+      {/* Rows leave this list at any time, and FlashList throws on a removed row's late layout. */}
+      <FlatList
         data={spaces}
         {...refreshProps}
         contentContainerStyle={listStyle}
