@@ -10,6 +10,7 @@ from flask import Flask, Response
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
 
+from cedo.core.connection_pool import FairQueuePool
 from cedo.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -70,6 +71,7 @@ def init_database(app: Flask, settings: Settings) -> None:
     # first failure replaces all of a pool's connections.
     engine_options = {
         "url": parse_database_url(settings.database_url),
+        "poolclass": FairQueuePool,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
