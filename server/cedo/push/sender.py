@@ -17,7 +17,7 @@ class PushSender(Protocol):
         """Receive a device token that the server has just stored."""
 
     def send(self, user_id: UUID, title: str, body: str, at: datetime) -> None:
-        """Deliver a message that is due. `at` is the time of the local reminder that it backs up."""
+        """Deliver a due message. `at` is the time of the local reminder that it backs up."""
 
 
 class SocketPushSender:
