@@ -123,7 +123,7 @@ def _run_api(reload: bool) -> Iterator[subprocess.Popen[bytes]]:
         "--worker-class=gevent",
         "--graceful-timeout=1",
         "--timeout=120",
-        "--log-level=warning",
+        "--log-level=error",
         "--no-control-socket",
         *(["--reload"] if reload else []),
     ]
@@ -149,7 +149,10 @@ def _run_worker() -> Iterator[subprocess.Popen[bytes]]:
 @contextmanager
 def _run_module(module: str, arguments: list[str]) -> Iterator[subprocess.Popen[bytes]]:
     command = [sys.executable, "-m", module, *arguments]
-    with subprocess.Popen(command, cwd=services.SERVER_DIRECTORY) as process:
+    # In a session of its own, a child gets one signal from here and none from Ctrl-C.
+    with subprocess.Popen(
+        command, cwd=services.SERVER_DIRECTORY, start_new_session=True
+    ) as process:
         try:
             yield process
         finally:
