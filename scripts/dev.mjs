@@ -67,9 +67,10 @@ const { commands, result } = concurrently(
   { successCondition: 'first' },
 );
 
-// Each command stops its own children. `killOthersOn` would signal them a second time.
 for (const command of commands) {
-  command.close.subscribe(() => commands.forEach((other) => other.process?.kill()));
+  // Each command stops its own children, which the default `kill` would signal a second time.
+  command.kill = (signal) => command.process?.kill(signal);
+  command.close.subscribe(() => commands.forEach((other) => other.kill()));
 }
 
 await result.catch(() => {
