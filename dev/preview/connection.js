@@ -2,7 +2,8 @@ import axios, { AxiosError } from 'axios';
 
 /**
  * Cuts the app's HTTP requests and its socket while the fake phone is offline. Socket.IO and axios
- * look these globals up when a client is created.
+ * look these globals up when a client is created. It also records the address that asks for a
+ * sign-in code, whose mailbox the controls then show.
  *
  * @param {() => Promise<void>} waitUntilReady Holds traffic back while the clocks disagree.
  */
@@ -12,6 +13,9 @@ export function interceptConnections({ device, apiUrl, waitUntilReady }) {
     await waitUntilReady();
     if (!device.getState().isOnline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    if (config.url === '/auth/request-code') {
+      device.setState({ signInEmail: JSON.parse(config.data).email });
     }
     return sendRequest(config).finally(waitUntilReady);
   };

@@ -24,7 +24,7 @@ export default function ControlPanel({ preview, children }) {
 
   return (
     <aside className="controls" aria-label="Preview controls">
-      <SignInCodes preview={preview} />
+      <SignInCodes key={state.signInEmail} preview={preview} initialEmail={state.signInEmail} />
       <NotificationList state={state} respondToNotification={device.respondToNotification} />
       {state.openedUrl && (
         <section>

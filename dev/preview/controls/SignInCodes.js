@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 const TEST_LOGINS = ['driver@example.com', 'seeker@example.com'];
 const POLL_INTERVAL_MS = 2000;
 
-export default function SignInCodes({ preview }) {
-  const [email, setEmail] = useState(TEST_LOGINS[0]);
+export default function SignInCodes({ preview, initialEmail = TEST_LOGINS[0] }) {
+  const [email, setEmail] = useState(initialEmail);
   const [code, setCode] = useState(null);
 
   useEffect(() => {
