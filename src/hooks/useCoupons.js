@@ -15,14 +15,17 @@ function getCouponQueryKey(couponId) {
   return [...OFFERS_QUERY_KEY, 'coupon', couponId];
 }
 
-/** Nearest first. Without an `area`, every coupon is listed, cheapest first. */
-export function useCoupons(area, radiusMeters) {
+/**
+ * Nearest first. Without an `area`, every coupon is listed, cheapest first, but not while
+ * `isLocating`: the nearby coupons would replace that list a moment later.
+ */
+export function useCoupons({ area, radiusMeters, isLocating }) {
   const api = useApi();
   const search = area && { ...area, radiusMeters };
   return usePagedQuery(
     [...OFFERS_QUERY_KEY, 'coupons', search],
     (page) => getCoupons(api, { ...search, ...page }),
-    AREA_QUERY_OPTIONS,
+    { ...AREA_QUERY_OPTIONS, enabled: area !== null || !isLocating },
   );
 }
 

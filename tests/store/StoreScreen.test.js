@@ -105,6 +105,15 @@ describe('offers', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
+  test('waits for the position before the first search', async () => {
+    const { requests } = await renderStore();
+
+    await findButton(OFFER_NAME);
+
+    const firstSearch = requests.find(({ route }) => route === 'GET /coupons');
+    expect(firstSearch.params).toMatchObject({ lat: 45.477, radiusMeters: 5000 });
+  });
+
   test('loads the next page at the end of the list', async () => {
     const secondPage = createPage([createCoupon({ id: 'coupon-2', title: 'Interior clean' })]);
     await renderStore({

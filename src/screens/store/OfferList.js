@@ -18,7 +18,7 @@ export default function OfferList({ header, radiusMeters, onRadiusChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { position, area, fix, isLocating } = useSearchPosition();
-  const coupons = useCoupons(area, radiusMeters);
+  const coupons = useCoupons({ area, radiusMeters, isLocating });
   // The server sorts from the rounded `area`, and the rows show distances from `position`.
   const items = useMemo(
     () => (position ? sortByDistance(coupons.items, position) : coupons.items),
